@@ -1,0 +1,8 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** `formatCount(12408, 'entry', 'entries')` is "12,408 entries". */
+export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
