@@ -1,0 +1,5 @@
+import type { ServiceContext } from '../ServiceContext';
+
+export class IocListService {
+  constructor(private readonly context: ServiceContext) {}
+}
