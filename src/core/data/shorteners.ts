@@ -1,0 +1,8 @@
+import type { ParsedUrl } from '../url/ParsedUrl';
+import { createLazyValue } from './createLazyValue';
+
+const getShorteners = createLazyValue(() => new Set<string>(require('../../../assets/data/shorteners.json')));
+
+export function isShortener(url: ParsedUrl): boolean {
+  return getShorteners().has(url.hostname.replace(/^www\./, ''));
+}
