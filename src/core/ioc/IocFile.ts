@@ -1,0 +1,32 @@
+import type { FeedFormat, Indicator } from '../model/ioc';
+
+export interface IocFileEntry extends Indicator {
+  note: string | null;
+}
+
+export interface IocFileSkip {
+  /** Counted from 1. In a JSON document it is the number of the record. */
+  lineNumber: number;
+  text: string;
+  /** In the user's words. */
+  reason: string;
+}
+
+export interface IocFileWarning {
+  value: string;
+  /** In the user's words. */
+  message: string;
+}
+
+export interface IocFile {
+  format: FeedFormat;
+  /** In file order, without duplicates. */
+  entries: IocFileEntry[];
+  duplicateCount: number;
+  skippedCount: number;
+  /** The first of the `skippedCount` skips. */
+  skips: IocFileSkip[];
+  warningCount: number;
+  /** The first of the `warningCount` warnings. A warned entry is still in `entries`. */
+  warnings: IocFileWarning[];
+}
