@@ -3,6 +3,14 @@ import { request as sendHttpsRequest } from 'node:https';
 import { Readable } from 'node:stream';
 import type { FetchFunction, FetchResponse } from '../../src/platform/FetchFunction';
 
+// Reading any of these globals loads Node's own fetch, which crashes without WebAssembly. axios reads them
+// when it loads.
+if (typeof WebAssembly === 'undefined') {
+  for (const name of ['fetch', 'FormData', 'Headers', 'Request', 'Response']) {
+    Reflect.deleteProperty(globalThis, name);
+  }
+}
+
 /** Returns the origin that serves `url`, such as `http://127.0.0.1:4000`, or null to refuse it. */
 export type OriginRouter = (url: URL) => string | null;
 
