@@ -68,3 +68,57 @@ CREATE TABLE `settings` (
 	`appearance` text NOT NULL,
 	`hasCompletedOnboarding` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `shield_config` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`enabled` integer NOT NULL,
+	`followUpWifiOnly` integer NOT NULL,
+	`expandShortLinks` integer NOT NULL,
+	`ignoredApps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `shield_daily_counts` (
+	`day` text NOT NULL,
+	`sourceApp` text NOT NULL,
+	`checkedCount` integer NOT NULL,
+	`warningCount` integer NOT NULL,
+	`lastCheckedAt` integer NOT NULL,
+	PRIMARY KEY(`day`, `sourceApp`)
+);
+--> statement-breakpoint
+CREATE TABLE `shield_jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`scanId` text,
+	`url` text,
+	`sourceApp` text NOT NULL,
+	`attemptCount` integer NOT NULL,
+	`dueAt` integer NOT NULL,
+	FOREIGN KEY (`scanId`) REFERENCES `scans`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shield_jobs_kind_due_at` ON `shield_jobs` (`kind`,`dueAt`);--> statement-breakpoint
+CREATE INDEX `shield_jobs_scan_id` ON `shield_jobs` (`scanId`);--> statement-breakpoint
+CREATE TABLE `shield_seen_links` (
+	`hash` text PRIMARY KEY NOT NULL,
+	`verdict` text NOT NULL,
+	`seenAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `shield_seen_links_seen_at` ON `shield_seen_links` (`seenAt`);--> statement-breakpoint
+CREATE TABLE `shield_status` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`accessState` text NOT NULL,
+	`reportedOutage` text,
+	`dedupeSalt` text NOT NULL,
+	`alertSlotScanIds` text NOT NULL,
+	`nextAlertSlot` integer NOT NULL,
+	`droppedCount` integer NOT NULL,
+	`failedCount` integer NOT NULL,
+	`unsavedCount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `trusted_hosts` (
+	`host` text PRIMARY KEY NOT NULL,
+	`createdAt` integer NOT NULL
+);
