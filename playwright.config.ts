@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './test/browser/chromiumLaunchOptions';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  reporter: 'list',
+  use: { launchOptions: chromiumLaunchOptions, viewport: { width: 390, height: 844 } },
+});
