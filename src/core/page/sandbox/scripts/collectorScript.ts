@@ -1,0 +1,137 @@
+/** Defines `startCollector`, which watches the page's requests and navigations until the page has settled. */
+export const COLLECTOR_SCRIPT = String.raw`
+  const RESOURCE_KIND_BY_DIRECTIVE = {
+    'script-src': 'script',
+    'script-src-elem': 'script',
+    'worker-src': 'script',
+    'frame-src': 'frame',
+    'object-src': 'frame',
+    'img-src': 'image',
+    'connect-src': 'connection',
+  };
+  const EXECUTABLE_SCRIPT_SELECTOR =
+    'script[src]:not([nomodule]):is(:not([type]), [type=""], [type=module], [type$=javascript i])';
+
+  const pageUrl = document.currentScript.dataset.pageUrl;
+  const baseElement = document.querySelector('base');
+  const startTimer = setTimeout.bind(window);
+  const addListener = uncurry(EventTarget.prototype.addEventListener);
+  const startTime = getTime();
+  const shadowRoots = [];
+  const finishedScripts = new WeakSet();
+  let isParsed = false;
+  let lastTimerDueTime = 0;
+
+  function handleViolation(event) {
+    const kind = RESOURCE_KIND_BY_DIRECTIVE[event.effectiveDirective];
+    // blockedURI can also be a keyword, such as "data" or "eval".
+    if (!event.isTrusted || !kind || !/^(?:http|ws)s?:/.test(event.blockedURI)) return;
+    reportResource(kind, event.blockedURI.replace(/^ws/, 'http'));
+  }
+
+  function handleScriptEnd({ type, target }) {
+    if (!(target instanceof HTMLScriptElement)) return;
+    finishedScripts.add(target);
+    lastActivityTime = getTime();
+    reportResource('script', target.src);
+    if (type === 'error' && target.type === 'module' && target.src) retryAsClassicScript(target);
+  }
+
+  // Assigning to top.location throws, and Chromium's message holds the full URL.
+  function handleError(event) {
+    reportRedirect(/navigate the target frame to '(.+)'/.exec(event.message)?.[1]);
+  }
+
+  function handleClick(event) {
+    const link = event.composedPath().find((node) => node instanceof HTMLAnchorElement);
+    // The page's own handlers may still cancel the click.
+    if (link) queueMicrotask(() => event.defaultPrevented || reportRedirect(getAttribute(link, 'href')));
+  }
+
+  function handleParsed() {
+    isParsed = true;
+    collect();
+  }
+
+  function collect() {
+    readDocument(shadowRoots, pageUrl);
+    flushEvents();
+  }
+
+  function finish() {
+    readDocument(shadowRoots, pageUrl);
+    reportEvent({ type: 'done' });
+    flushEvents();
+  }
+
+  // document.open(), which a late document.write() implies, erases all listeners and the base element.
+  function attachToDocument() {
+    addListener(window, 'securitypolicyviolation', handleViolation, true);
+    addListener(window, 'DOMContentLoaded', handleParsed, true);
+    addListener(window, 'error', handleError);
+    addListener(window, 'click', handleClick, true);
+    addListener(window, 'beforeunload', collect, true);
+    addListener(window, 'pagehide', finish, true);
+    addListener(document, 'load', handleScriptEnd, true);
+    addListener(document, 'error', handleScriptEnd, true);
+    if (queryAll(document, 'base[href]').length === 0) queryAll(document, 'head')[0]?.prepend(baseElement);
+  }
+
+  // The sandbox blocks these without an event that names the URL.
+  function watchNavigationApis() {
+    window.open = (url) => {
+      reportRedirect(url);
+      return null;
+    };
+    const click = uncurry(HTMLElement.prototype.click);
+    HTMLAnchorElement.prototype.click = function () {
+      if (this.isConnected) click(this);
+      else reportRedirect(getAttribute(this, 'href'));
+    };
+    HTMLFormElement.prototype.submit = function () {
+      reportRedirect(getAttribute(this, 'action'));
+    };
+  }
+
+  // A delayed redirect is worth waiting for. Shorter timers are mostly polling and animation.
+  function watchTimers() {
+    for (const name of ['setTimeout', 'setInterval']) {
+      const startNativeTimer = window[name].bind(window);
+      window[name] = (handler, delayMs, ...values) => {
+        const dueTime = getTime() + Number(delayMs);
+        if (delayMs >= TIMING.idleTimeMs / 2 && dueTime < startTime + TIMING.maxSettleTimeMs) {
+          lastTimerDueTime = Math.max(lastTimerDueTime, dueTime);
+        }
+        return startNativeTimer(handler, delayMs, ...values);
+      };
+    }
+  }
+
+  function hasSettled() {
+    if (!isParsed) return false;
+    if (getTime() - startTime >= TIMING.maxSettleTimeMs) return true;
+    if (getTime() - Math.max(lastActivityTime, lastTimerDueTime) < TIMING.idleTimeMs) return false;
+    return [...queryAll(document, EXECUTABLE_SCRIPT_SELECTOR)].every((script) => finishedScripts.has(script));
+  }
+
+  function poll() {
+    collect();
+    if (hasSettled()) finish();
+    else startTimer(poll, TIMING.pollIntervalMs);
+  }
+
+  function startCollector() {
+    installGuards(
+      (frame) => reportResource('frame', getAttribute(frame, 'src')),
+      (root) => shadowRoots.push(root),
+    );
+    installEmptyState();
+    connectToWrapper();
+    watchNavigationApis();
+    watchTimers();
+    attachToDocument();
+    new MutationObserver(attachToDocument).observe(document, { childList: true });
+    document.currentScript.remove();
+    startTimer(poll, TIMING.pollIntervalMs);
+  }
+`;

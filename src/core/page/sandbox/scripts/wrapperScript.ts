@@ -1,0 +1,95 @@
+/** Defines `runPage`, which loads the page in a sandboxed frame and relays the collector's messages to the app. */
+export const WRAPPER_SCRIPT = String.raw`
+  function sendEvents(events) {
+    window.ReactNativeWebView.postMessage(JSON.stringify(events));
+  }
+
+  // Only the first base element counts, so ours has to carry the value that the page asks for.
+  function findBaseUrl(page) {
+    if (!/<base\s/i.test(page.html)) return page.url;
+    const base = new DOMParser().parseFromString(filterMarkup(page.html), 'text/html').querySelector('base[href]');
+    try {
+      return new URL(base?.getAttribute('href') ?? '', page.url).href;
+    } catch {
+      return page.url;
+    }
+  }
+
+  function prepareMarkup(html) {
+    return (
+      filterMarkup(html)
+        // The page's own policy would block its scripts here, and a refresh would end the page before it is read.
+        .replace(/<meta\s[^<>]*>/gi, (tag) => tag.replace(/http-equiv/gi, 'inert_$&'))
+        // Both attributes need CORS headers here, which a site does not send for its own files.
+        .replace(/<[s]cript\s[^<>]*>/gi, (tag) => tag.replace(/(\s)(crossorigin|integrity)\b/gi, '$1inert_$2'))
+    );
+  }
+
+  function buildFrameDocument(page, baseUrl) {
+    const createTag = (name, attributes, text = '') => {
+      const element = document.createElement(name);
+      for (const [key, value] of Object.entries(attributes)) element.setAttribute(key, value);
+      element.textContent = text;
+      return element.outerHTML;
+    };
+    const policy = "require-trusted-types-for 'script'; trusted-types default";
+    return [
+      createTag('meta', { 'http-equiv': 'Content-Security-Policy', content: policy }),
+      createTag('meta', { 'http-equiv': 'x-dns-prefetch-control', content: 'off' }),
+      createTag('base', { href: baseUrl }),
+      createTag('script', { 'data-page-url': page.url }, page.frameScript),
+      prepareMarkup(page.html),
+    ].join('');
+  }
+
+  // The browser reveals only the origin of a blocked navigation, or only the scheme if it is not a web URL.
+  // The full URL is known if the page's source assigns exactly one matching literal to location.
+  function completeRedirectUrl(blockedUri, page, baseUrl) {
+    const prefix = blockedUri.includes(':') ? new URL('/', blockedUri).href : blockedUri + ':';
+    const pattern = /\blocation(?:(?:\.href)?\s*=|\.(?:assign|replace)\()\s*(["'])([^"'\\\s]+)\1(?!\s*\+)/g;
+    const urls = new Set();
+    for (const match of page.html.matchAll(pattern)) {
+      try {
+        urls.add(new URL(match[2], baseUrl).href);
+      } catch {
+        // A literal that is no URL cannot be the target.
+      }
+    }
+    const candidates = [...urls].filter((url) => url.startsWith(prefix));
+    return (candidates.length === 1 ? candidates[0] : prefix).slice(0, LIMITS.maxUrlLength);
+  }
+
+  // The collector runs first, so the frame's first message is the collector's. The page never gets the port.
+  function relayCollectorMessages(frame) {
+    let messageCount = 0;
+    window.addEventListener('message', function handleConnection({ source, ports: [port] }) {
+      if (source !== frame.contentWindow) return;
+      window.removeEventListener('message', handleConnection);
+      port.onmessage = ({ data }) => {
+        if (++messageCount > LIMITS.maxMessageCount) port.close();
+        if (typeof data === 'string' && data.length <= LIMITS.maxMessageLength) {
+          window.ReactNativeWebView.postMessage(data);
+        }
+      };
+    });
+  }
+
+  function runPage(page) {
+    const baseUrl = findBaseUrl(page);
+    const frame = document.createElement('iframe');
+    frame.setAttribute('sandbox', 'allow-scripts');
+    frame.setAttribute('credentialless', '');
+    frame.setAttribute('inert', '');
+    frame.style.cssText = 'width: 390px; height: 844px; border: 0';
+    frame.srcdoc = buildFrameDocument(page, baseUrl);
+
+    relayCollectorMessages(frame);
+    document.addEventListener('securitypolicyviolation', (event) => {
+      if (event.effectiveDirective !== 'frame-src') return;
+      sendEvents([{ type: 'redirect', url: completeRedirectUrl(event.blockedURI, page, baseUrl) }]);
+      // A blocked navigation replaces the page, so only messages that are already under way can follow.
+      setTimeout(() => sendEvents([{ type: 'done' }]), TIMING.pollIntervalMs);
+    });
+    document.body.append(frame);
+  }
+`;
