@@ -1,0 +1,171 @@
+import { Mutex } from 'async-mutex';
+import type { ScanErrorCode } from '../../core/model/scan';
+import { SHIELD_JOB_KINDS, type ShieldJob, type ShieldJobKind } from '../../core/model/shield';
+import type { NetworkRequirement } from '../../core/shield/followUpState';
+import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from '../../core/shield/retryPolicy';
+import {
+  deleteJob,
+  deleteJobs,
+  listNextJobs,
+  updateJob,
+  updateQueuedFollowUpScans,
+} from '../../database/shieldJobRepository';
+import type { ServiceContext } from '../ServiceContext';
+import type { JobRunner } from './JobRunner';
+import type { ShieldStore } from './ShieldStore';
+import { WakeTimer } from './WakeTimer';
+
+/** Per kind, so that slow follow-ups never delay a short link whose warning is still to come. */
+export const MAX_CONCURRENT_JOBS = 2;
+/** How long the queue pauses after a database error, which an immediate retry would repeat. */
+const ERROR_PAUSE_MS = 60_000;
+
+interface RunningJob {
+  job: ShieldJob;
+  abortController: AbortController;
+  completion: Promise<void>;
+}
+
+/** Runs the stored jobs when the network allows. A job's row is deleted only after its last attempt. */
+export class JobQueue {
+  private readonly dispatchMutex = new Mutex();
+  private readonly runningJobs = new Set<RunningJob>();
+  private readonly wakeTimer: WakeTimer;
+  private isStarted = false;
+  private pausedUntil = 0;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: ShieldStore,
+    private readonly runner: JobRunner,
+  ) {
+    this.wakeTimer = new WakeTimer(context, () => void this.dispatchJobs());
+  }
+
+  start(): void {
+    this.isStarted = true;
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    this.wakeTimer.clearTimer();
+  }
+
+  /** Starts the jobs that can run now, and arranges to be woken for the rest. Never rejects. */
+  dispatchJobs(): Promise<void> {
+    return this.dispatchMutex.runExclusive(() => this.startDueJobs()).catch(() => this.pause());
+  }
+
+  /** Resolves when no job is running and none can start. */
+  async drainJobs(): Promise<void> {
+    await this.dispatchJobs();
+    while (this.runningJobs.size > 0) {
+      await Promise.race([...this.runningJobs].map(({ completion }) => completion));
+      await this.dispatchMutex.waitForUnlock();
+    }
+  }
+
+  /** Deletes the jobs of `kind`, and aborts those that are running. */
+  cancelJobs(kind: ShieldJobKind): Promise<void> {
+    return this.dispatchMutex.runExclusive(async () => {
+      for (const { abortController } of this.listRunningJobs(kind)) abortController.abort();
+      await this.context.database.write(async (session) => {
+        if (kind === 'followUp') {
+          await updateQueuedFollowUpScans(session, {
+            status: 'failed',
+            errorCode: 'cancelled',
+            error: 'The shield was turned off before it could visit this link.',
+            finishedAt: this.context.clock.now(),
+          });
+        }
+        await deleteJobs(session, kind);
+      });
+    });
+  }
+
+  async getUnmetRequirement(): Promise<NetworkRequirement | null> {
+    const { isOnline, isWifi } = await this.context.networkMonitor.getState();
+    if (this.store.config.followUpWifiOnly && !(isOnline && isWifi)) return 'wifi';
+    return isOnline ? null : 'network';
+  }
+
+  private async startDueJobs(): Promise<void> {
+    if (!this.isStarted) return;
+    const { enabled, followUpWifiOnly } = this.store.config;
+    if (!enabled) return this.wakeTimer.cancelWake();
+
+    const isNetworkUsable = (await this.getUnmetRequirement()) === null;
+    const waitingDueTimes: number[] = [];
+    for (const kind of SHIELD_JOB_KINDS) {
+      const runningJobIds = this.listRunningJobs(kind).map(({ job }) => job.id);
+      const freeSlotCount = MAX_CONCURRENT_JOBS - runningJobIds.length;
+      if (freeSlotCount === 0) continue;
+      const jobs = await this.context.database.read((session) =>
+        listNextJobs(session, kind, runningJobIds, freeSlotCount),
+      );
+      if (!this.isStarted) return;
+      for (const job of jobs) {
+        const dueAt = Math.max(job.dueAt, this.pausedUntil);
+        if (isNetworkUsable && dueAt <= this.context.clock.now()) this.startJob(job);
+        else waitingDueTimes.push(dueAt);
+      }
+    }
+    this.wakeTimer.scheduleWake({
+      nextDueAt: Math.min(...waitingDueTimes),
+      hasRunningJobs: this.runningJobs.size > 0,
+      isNetworkUsable,
+      requiresWifi: followUpWifiOnly,
+    });
+  }
+
+  private startJob(job: ShieldJob): void {
+    const abortController = new AbortController();
+    const completion = this.runJob(job, abortController.signal)
+      .catch(() => this.pause())
+      .then(() => {
+        this.runningJobs.delete(runningJob);
+        return this.dispatchJobs();
+      });
+    const runningJob = { job, abortController, completion };
+    this.runningJobs.add(runningJob);
+  }
+
+  private async runJob(job: ShieldJob, signal: AbortSignal): Promise<void> {
+    // The attempt is stored before it is made, so that a page that kills the process is not retried forever.
+    const attemptCount = job.attemptCount + 1;
+    if (attemptCount > MAX_ATTEMPT_COUNT) return this.finishJob(job, 'interrupted');
+    const isStored = await this.context.database.write(
+      (session) => updateJob(session, job.id, { attemptCount }),
+      { shouldNotify: false },
+    );
+    if (!isStored || signal.aborted) return;
+
+    const errorCode = await this.runner.attemptJob(job, signal).catch((): ScanErrorCode => 'unexpected');
+    const delayMs = errorCode && getRetryDelayMs(errorCode, attemptCount);
+    if (errorCode === null || errorCode === 'cancelled') return this.finishJob(job, null);
+    if (await this.getUnmetRequirement()) {
+      // Losing the network is not the site's failure, so it does not use up an attempt.
+      return this.rescheduleJob(job, job.attemptCount, 0);
+    }
+    return delayMs ? this.rescheduleJob(job, attemptCount, delayMs) : this.finishJob(job, errorCode);
+  }
+
+  private async rescheduleJob(job: ShieldJob, attemptCount: number, delayMs: number): Promise<void> {
+    const dueAt = this.context.clock.now() + delayMs;
+    await this.context.database.write((session) => updateJob(session, job.id, { attemptCount, dueAt }));
+  }
+
+  /** A failed follow-up shows on its scan. A short link has no scan, so its failure counts as an incident. */
+  private async finishJob(job: ShieldJob, errorCode: ScanErrorCode | null): Promise<void> {
+    await this.context.database.write((session) => deleteJob(session, job.id));
+    if (errorCode && job.kind === 'shortLink') await this.store.recordIncident('failedCount');
+  }
+
+  private pause(): void {
+    this.pausedUntil = this.context.clock.now() + ERROR_PAUSE_MS;
+  }
+
+  private listRunningJobs(kind: ShieldJobKind): RunningJob[] {
+    return [...this.runningJobs].filter(({ job }) => job.kind === kind);
+  }
+}

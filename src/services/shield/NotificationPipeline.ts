@@ -1,0 +1,41 @@
+import { Mutex } from 'async-mutex';
+import { extractUrls } from '../../core/url/extractUrls';
+import type { IncomingNotification } from '../../platform/NotificationSource';
+import type { ServiceContext } from '../ServiceContext';
+import type { JobQueue } from './JobQueue';
+import type { LinkChecker } from './LinkChecker';
+import type { ShieldStore } from './ShieldStore';
+
+/** The only code that sees a notification's text. It passes on the links and the package name. */
+export class NotificationPipeline {
+  /** One notification at a time, so that a burst's first alert does not wait for all the others' checks. */
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly store: ShieldStore,
+    private readonly checker: LinkChecker,
+    private readonly queue: JobQueue,
+  ) {}
+
+  /** Resolves when the notification's alerts are presented; follow-ups continue. Never rejects. */
+  readonly handleNotification = (notification: IncomingNotification): Promise<void> =>
+    this.mutex.runExclusive(() => this.checkNotification(notification)).catch(this.recordFailure);
+
+  private async checkNotification({ sourceApp, title, text }: IncomingNotification): Promise<void> {
+    if (!this.isWatched(sourceApp)) return;
+    for (const url of extractUrls(`${title}\n${text}`)) {
+      const hasNewJob = await this.checker.checkLink(url, sourceApp).catch(this.recordFailure);
+      if (hasNewJob) void this.queue.dispatchJobs();
+    }
+  }
+
+  /** The listener filters too, but a notification can wait in its queue while the configuration changes. */
+  private isWatched(sourceApp: string): boolean {
+    const { notificationSource } = this.context;
+    const { enabled, ignoredApps } = this.store.config;
+    return enabled && sourceApp !== notificationSource.ownPackageName && !ignoredApps.includes(sourceApp);
+  }
+
+  private readonly recordFailure = (): Promise<void> => this.store.recordIncident('failedCount');
+}

@@ -1,0 +1,84 @@
+import type { LinkCounts } from '../../core/model/shield';
+import {
+  getFirstDayOfWeek,
+  sumLinkCounts,
+  summarizeWeek,
+  type WeekActivity,
+} from '../../core/shield/weekActivity';
+import { getShieldConfig } from '../../database/shieldRepository';
+import {
+  getLastCheckTime,
+  listDailyCounts,
+  listRecentWarnings,
+  type StoredWarning,
+} from '../../database/shieldActivityRepository';
+import type { InstalledApp } from '../../platform/AppDirectory';
+import type { ServiceContext } from '../ServiceContext';
+import { getAppLabel } from './getAppLabel';
+
+const RECENT_WARNING_COUNT = 3;
+
+export interface RecentWarning extends StoredWarning {
+  appLabel: string | null;
+}
+
+export interface ShieldActivity {
+  week: WeekActivity;
+  lastCheckedAt: number | null;
+  recentWarnings: RecentWarning[];
+}
+
+/** The counts are those of the last seven days. */
+export interface WatchedApp extends InstalledApp, LinkCounts {
+  isIgnored: boolean;
+}
+
+/** What the Shield screens show of the shield's work. */
+export class ShieldActivityService {
+  constructor(private readonly context: ServiceContext) {}
+
+  async getActivity(): Promise<ShieldActivity> {
+    const { database, clock, appDirectory } = this.context;
+    const now = clock.now();
+    const { week, lastCheckedAt, warnings } = await database.read(async (session) => ({
+      week: summarizeWeek(await listDailyCounts(session, getFirstDayOfWeek(now)), now),
+      lastCheckedAt: await getLastCheckTime(session),
+      warnings: await listRecentWarnings(session, RECENT_WARNING_COUNT),
+    }));
+    const recentWarnings = await Promise.all(
+      warnings.map(async (warning) => ({
+        ...warning,
+        appLabel: warning.sourceApp && (await getAppLabel(appDirectory, warning.sourceApp)),
+      })),
+    );
+    return { week, lastCheckedAt, recentWarnings };
+  }
+
+  /**
+   * `installedApps` and every other app that sent a link this week or is ignored, since a system service has
+   * no launcher icon. The apps with the most links come first, then the rest by name.
+   */
+  async listWatchedApps(installedApps: InstalledApp[]): Promise<WatchedApp[]> {
+    const { database, clock, appDirectory } = this.context;
+    const { rows, config } = await database.read(async (session) => ({
+      rows: await listDailyCounts(session, getFirstDayOfWeek(clock.now())),
+      config: await getShieldConfig(session),
+    }));
+    const labels = new Map(installedApps.map(({ packageName, label }) => [packageName, label]));
+    for (const packageName of [...rows.map(({ sourceApp }) => sourceApp), ...config.ignoredApps]) {
+      if (!labels.has(packageName)) labels.set(packageName, await getAppLabel(appDirectory, packageName));
+    }
+    const collator = new Intl.Collator();
+    return [...labels]
+      .map(([packageName, label]) => ({
+        packageName,
+        label,
+        isIgnored: config.ignoredApps.includes(packageName),
+        ...sumLinkCounts(rows.filter(({ sourceApp }) => sourceApp === packageName)),
+      }))
+      .sort(
+        (first, second) =>
+          second.checkedCount - first.checkedCount || collator.compare(first.label, second.label),
+      );
+  }
+}
