@@ -1,5 +1,6 @@
-import { desc, eq, gte, lt, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, max, sql } from 'drizzle-orm';
 import type { HistoryEvent } from '../core/model/history';
+import type { Verdict } from '../core/model/scan';
 import type { DailyAppCounts, SeenLink } from '../core/model/shield';
 import type { Session } from './Database';
 import { historyEvents } from './schema/history';
@@ -71,4 +72,13 @@ export function listRecentWarnings({ orm }: Session, limit: number): Promise<Sto
     .where(eq(historyEvents.kind, 'shield_alert'))
     .orderBy(desc(historyEvents.at))
     .limit(limit);
+}
+
+/** The verdict that the alert for `scanId` last announced. Null if its history event was deleted. */
+export async function getWarningVerdict({ orm }: Session, scanId: string): Promise<Verdict | null> {
+  const [event] = await orm
+    .select({ verdict: historyEvents.verdict })
+    .from(historyEvents)
+    .where(and(eq(historyEvents.refId, scanId), eq(historyEvents.kind, 'shield_alert')));
+  return event?.verdict ?? null;
 }

@@ -4,6 +4,7 @@ import { getDisplayedVerdict, isWorseVerdict } from '../../core/scoring/displaye
 import { parseUrl } from '../../core/url/parseUrl';
 import { updateHistoryVerdict } from '../../database/historyRepository';
 import { getScanDetails } from '../../database/scanRepository';
+import { getWarningVerdict } from '../../database/shieldActivityRepository';
 import type { ScanService } from '../scan/ScanService';
 import type { ServiceContext } from '../ServiceContext';
 import type { AlertDispatcher } from './AlertDispatcher';
@@ -57,18 +58,22 @@ export class JobRunner {
   private async applyFollowUp(followUp: ScanDetails, sourceApp: string): Promise<void> {
     const { database, appDirectory } = this.context;
     const { parentScanId } = followUp.scan;
-    const parent = parentScanId && (await database.read((session) => getScanDetails(session, parentScanId)));
-    if (!parent) return;
+    if (!parentScanId) return;
+    const { parent, announcedVerdict } = await database.read(async (session) => ({
+      parent: await getScanDetails(session, parentScanId),
+      announcedVerdict: await getWarningVerdict(session, parentScanId),
+    }));
+    if (!parent || !announcedVerdict) return;
 
-    const hasWorsened = isWorseVerdict(getDisplayedVerdict(followUp.scan), parent.scan.verdict);
+    const hasWorsened = isWorseVerdict(getDisplayedVerdict(followUp.scan), announcedVerdict);
     const wasVisited = followUp.scan.status === 'done' && followUp.hops.length > 0;
-    if (!hasWorsened && !wasVisited) return;
+    const confirmsParent = wasVisited && announcedVerdict === parent.scan.verdict;
+    if (!hasWorsened && !confirmsParent) return;
 
     const { scan, findings } = hasWorsened ? followUp : parent;
     const verdict = getDisplayedVerdict(scan);
-    if (hasWorsened)
-      await database.write((session) => updateHistoryVerdict(session, parent.scan.id, verdict));
+    if (hasWorsened) await database.write((session) => updateHistoryVerdict(session, parentScanId, verdict));
     const appLabel = await getAppLabel(appDirectory, sourceApp);
-    await this.alerts.updateWarning({ appLabel, verdict, findings }, parent.scan.id, hasWorsened);
+    await this.alerts.updateWarning({ appLabel, verdict, findings }, parentScanId, hasWorsened);
   }
 }

@@ -164,7 +164,8 @@ export class ShieldService {
   async getFollowUpState({ scan, hops }: ScanDetails): Promise<FollowUpState> {
     const job = await this.context.database.read((session) => getJobForScan(session, scan.id));
     const unmetRequirement = await this.queue.getUnmetRequirement();
-    return deriveFollowUpState({ scan, hopCount: hops.length, hasJob: job !== null, unmetRequirement });
+    const hasJob = job !== null && this.store.config.enabled;
+    return deriveFollowUpState({ scan, hopCount: hops.length, hasJob, unmetRequirement });
   }
 
   private async checkHealth(): Promise<void> {
