@@ -12,6 +12,52 @@ CREATE INDEX `history_events_at` ON `history_events` (`at`);--> statement-breakp
 CREATE INDEX `history_events_kind_at` ON `history_events` (`kind`,`at`);--> statement-breakpoint
 CREATE INDEX `history_events_verdict_at` ON `history_events` (`verdict`,`at`);--> statement-breakpoint
 CREATE INDEX `history_events_ref_id` ON `history_events` (`refId`);--> statement-breakpoint
+CREATE TABLE `feed_sources` (
+	`id` text PRIMARY KEY NOT NULL,
+	`url` text NOT NULL,
+	`format` text NOT NULL,
+	`isFormatDetected` integer NOT NULL,
+	`lastFetchedAt` integer,
+	`lastStatus` text NOT NULL,
+	`lastError` text,
+	`etag` text,
+	`report` text,
+	`refreshId` text
+);
+--> statement-breakpoint
+CREATE TABLE `ioc_entries` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`listId` text NOT NULL,
+	`generationId` integer NOT NULL,
+	`type` text NOT NULL,
+	`value` text NOT NULL,
+	`matchKey` text NOT NULL,
+	`note` text,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`generationId`) REFERENCES `ioc_generations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `ioc_entries_match_key` ON `ioc_entries` (`generationId`,`matchKey`);--> statement-breakpoint
+CREATE INDEX `ioc_entries_generation_id` ON `ioc_entries` (`generationId`);--> statement-breakpoint
+CREATE TABLE `ioc_generations` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`isRetired` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ioc_lists` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`source` text NOT NULL,
+	`feedId` text,
+	`enabled` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`generationId` integer NOT NULL,
+	`entryCount` integer NOT NULL,
+	FOREIGN KEY (`feedId`) REFERENCES `feed_sources`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`generationId`) REFERENCES `ioc_generations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `findings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scanId` text NOT NULL,

@@ -1,0 +1,90 @@
+import { sortInSlices } from '../../core/async/sortInSlices';
+import { yieldToEventLoop } from '../../core/async/yieldToEventLoop';
+import { getMatchKey } from '../../core/ioc/matching/matchKeys';
+import type { Database } from '../../database/Database';
+import { insertIocEntries, type KeyedIocEntry, type NewIocEntry } from '../../database/iocEntryRepository';
+import {
+  deleteRetiredBatch,
+  insertGeneration,
+  retireGeneration,
+} from '../../database/iocGenerationRepository';
+import type { ServiceContext } from '../ServiceContext';
+
+// A scan waits for at most one batch before each of its queries.
+const INSERT_BATCH_SIZE = 1000;
+const DELETE_BATCH_SIZE = 2000;
+const KEY_BATCH_SIZE = 2000;
+
+export interface StagingOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+/**
+ * Stores `entries` in batches under a new generation and returns its id. Nothing sees them until a list
+ * points to that generation. After a failure or an abort, the stored batches are discarded.
+ */
+export async function stageEntries(
+  { database, clock }: ServiceContext,
+  listId: string,
+  entries: NewIocEntry[],
+  { signal, onProgress }: StagingOptions = {},
+): Promise<number> {
+  const keyedEntries = await sortByMatchKey(entries);
+  const now = clock.now();
+  const generationId = await database.write(insertGeneration, { shouldNotify: false });
+  try {
+    for (let start = 0; start < keyedEntries.length; start += INSERT_BATCH_SIZE) {
+      const batch = keyedEntries.slice(start, start + INSERT_BATCH_SIZE);
+      await database.write((session) => insertIocEntries(session, { listId, generationId }, batch, now), {
+        shouldNotify: false,
+      });
+      onProgress?.((start + batch.length) / keyedEntries.length);
+      if (start + batch.length < keyedEntries.length) await yieldToEventLoop();
+      if (signal?.aborted) throw new Error(`Staging of generationId=${generationId} was aborted`);
+    }
+    return generationId;
+  } catch (error) {
+    await discardGeneration(database, generationId);
+    throw error;
+  }
+}
+
+/** Drops a staged generation. Never rejects: what it cannot delete now is deleted at the next process start. */
+export async function discardGeneration(database: Database, generationId: number): Promise<void> {
+  await database
+    .write((session) => retireGeneration(session, generationId), { shouldNotify: false })
+    .catch(() => undefined);
+  void purgeRetiredEntries(database);
+}
+
+/** Deletes replaced and abandoned entries in batches. Never rejects: the next purge continues after a failure. */
+export async function purgeRetiredEntries(database: Database): Promise<void> {
+  try {
+    let batchCount = 0;
+    while (
+      await database.write((session) => deleteRetiredBatch(session, DELETE_BATCH_SIZE), {
+        shouldNotify: false,
+      })
+    ) {
+      batchCount += 1;
+      await yieldToEventLoop();
+    }
+    if (batchCount > 0) await database.checkpoint();
+  } catch {
+    // No list points to these entries, so they only take up storage.
+  }
+}
+
+/**
+ * In key order a batch touches a few index pages; in file order it would rewrite most of the index.
+ * The order is descending because the editor shows the newest row first, and so reads from A to Z.
+ */
+async function sortByMatchKey(entries: NewIocEntry[]): Promise<KeyedIocEntry[]> {
+  const keyedEntries: KeyedIocEntry[] = [];
+  for (const entry of entries) {
+    keyedEntries.push({ entry, matchKey: getMatchKey(entry) });
+    if (keyedEntries.length % KEY_BATCH_SIZE === 0) await yieldToEventLoop();
+  }
+  return sortInSlices(keyedEntries, (first, second) => (first.matchKey < second.matchKey ? 1 : -1));
+}

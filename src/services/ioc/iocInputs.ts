@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { MAX_NOTE_LENGTH } from '../../core/ioc/limits';
+import { parseIndicator } from '../../core/ioc/parseIndicator';
+import { IOC_TYPES } from '../../core/model/ioc';
+import { UserFacingError } from '../UserFacingError';
+
+// Each input's rules are declared once here, for the forms and for the services.
+
+export const MAX_LIST_NAME_LENGTH = 60;
+
+export const listNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give the list a name.')
+  .max(MAX_LIST_NAME_LENGTH, `Use at most ${MAX_LIST_NAME_LENGTH} characters.`);
+
+export const iocEntrySchema = z
+  .object({
+    /** Null infers the type from `value`. */
+    type: z.enum(IOC_TYPES).nullable(),
+    value: z.string(),
+    note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
+  })
+  .transform(({ type, value, note }, context) => {
+    const result = value.trim()
+      ? parseIndicator(value, type ?? undefined)
+      : { reason: 'Enter a domain, URL, IP address or regex.' };
+    if ('indicator' in result) return { ...result.indicator, note: note || null };
+    context.addIssue({ code: 'custom', path: ['value'], message: result.reason });
+    return z.NEVER;
+  });
+
+export type IocEntryInput = z.input<typeof iocEntrySchema>;
+
+/** Throws the first broken rule as a `UserFacingError`. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: z.input<Schema>,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new UserFacingError(result.error.issues[0]?.message);
+  return result.data;
+}
