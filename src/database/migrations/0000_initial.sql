@@ -21,6 +21,7 @@ CREATE TABLE `feed_sources` (
 	`lastStatus` text NOT NULL,
 	`lastError` text,
 	`etag` text,
+	`etagUrl` text,
 	`report` text,
 	`refreshId` text
 );
