@@ -1,6 +1,6 @@
 /** An http or https URL, parsed as a browser parses it. */
 export interface ParsedUrl {
-  /** The text as the user or the message wrote it, trimmed. */
+  /** The text that was parsed, trimmed. A link from `extractUrls` or `interpretScanInput` is already refanged. */
   input: string;
   /** The normalized URL. */
   href: string;

@@ -1,5 +1,7 @@
-const BRACKETED_DOT_PATTERN = / ?(?:\[(?:\.|dot)\]|\((?:\.|dot)\)|\{(?:\.|dot)\}) ?/gi;
-const BRACKETED_SEPARATOR_PATTERN = /\[(:\/\/|:|\/)\]/g;
+const BRACKETED_DOT_PATTERN = / \[(?:\.|dot)\] |\[(?:\.|dot)\]/gi;
+/** Round and curly brackets count only between labels, since real paths hold them: `/wiki/Period_(.)`. */
+const PARENTHESIZED_DOT_PATTERN = /(?<=[a-z\d]) ?[({](?:\.|dot)[)}] ?(?=[a-z\d])/gi;
+const BRACKETED_SEPARATOR_PATTERN = /\[(:\/\/|[:/@])\]/g;
 const DEFANGED_SCHEME_PATTERN = /h(?:xx|\[tt\]|\[xx\]|\*\*)p(s?):/gi;
 const DEFANGING_HINT_PATTERN = /[[({*]|xx/i;
 
@@ -8,6 +10,7 @@ export function refangText(text: string): string {
   if (!DEFANGING_HINT_PATTERN.test(text)) return text;
   return text
     .replace(BRACKETED_DOT_PATTERN, '.')
+    .replace(PARENTHESIZED_DOT_PATTERN, '.')
     .replace(BRACKETED_SEPARATOR_PATTERN, '$1')
     .replace(DEFANGED_SCHEME_PATTERN, 'http$1:');
 }

@@ -1,4 +1,3 @@
-import { INVISIBLE_CHARACTER_RANGES } from './invisibleCharacters';
 import type { ParsedUrl } from './ParsedUrl';
 
 /** In this order, the parts concatenate to the displayed link. */
@@ -15,7 +14,7 @@ export interface UrlDisplayParts {
   rest: string;
 }
 
-const ESCAPED_CHARACTER_PATTERN = new RegExp(`[\\p{Cc}\\u2028\\u2029${INVISIBLE_CHARACTER_RANGES}]`, 'gu');
+const ESCAPED_CHARACTER_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}\u2028\u2029]/gu;
 
 /** Shows control, bidirectional and zero-width characters by their code point: U+202E gives `\u{202E}`. */
 export function escapeInvisibleCharacters(text: string): string {

@@ -1,13 +1,22 @@
-import { URLSearchParams } from 'whatwg-url-minimum';
+/** The escapes of one character: a byte below 0x80, or a UTF-8 lead byte and its continuation bytes. */
+const ESCAPED_CHARACTER_PATTERN = /%[c-f][\da-f](?:%[89ab][\da-f]){1,3}|%[\da-f]{2}/gi;
+
+function decodeEscapedCharacter(escapes: string): string {
+  try {
+    return decodeURIComponent(escapes);
+  } catch {
+    return '\uFFFD';
+  }
+}
 
 /** Decodes one name or value of a query. An invalid escape stays as written, and invalid UTF-8 becomes U+FFFD. */
 export function decodeQueryComponent(component: string): string {
   if (!/[%+]/.test(component)) return component;
+  const text = component.replace(/\+/g, ' ');
   try {
-    return decodeURIComponent(component.replace(/\+/g, ' '));
+    return decodeURIComponent(text);
   } catch {
-    // The standard's decoder never throws, but is too slow without a JIT to use for every value.
-    return new URLSearchParams(`value=${component}`).get('value') ?? component;
+    return text.replace(ESCAPED_CHARACTER_PATTERN, decodeEscapedCharacter);
   }
 }
 
