@@ -1,6 +1,6 @@
 import type { Indicator } from '../../core/model/ioc';
 import type { IocEntry, IocList } from '../../core/model/iocList';
-import { formatCount } from '../../core/text/formatCount';
+import { formatEntryCount } from '../../core/text/formatIocCounts';
 import type { Session } from '../../database/Database';
 import { insertHistoryEvent } from '../../database/historyRepository';
 import {
@@ -85,12 +85,7 @@ export class IocListService {
   async deleteList(listId: string): Promise<void> {
     await this.editList(listId, async (session, list) => {
       await deleteIocList(session, list);
-      await this.insertEditEvent(
-        session,
-        list,
-        `Deleted “${list.name}”`,
-        formatCount(list.entryCount, 'entry', 'entries'),
-      );
+      await this.insertEditEvent(session, list, `Deleted “${list.name}”`, formatEntryCount(list.entryCount));
     });
     void purgeRetiredEntries(this.context.database);
   }

@@ -1,4 +1,5 @@
 import { MAX_REGEX_COUNT } from '../../core/ioc/limits';
+import type { Indicator } from '../../core/model/ioc';
 import { formatNumber } from '../../core/text/formatCount';
 import type { Session } from '../../database/Database';
 import { countRegexEntries } from '../../database/iocMatchRepository';
@@ -11,4 +12,8 @@ export async function assertRegexLimit(session: Session, addedCount: number = 0)
   throw new UserFacingError(
     `That would make ${formatNumber(regexCount)} regexes. The limit is ${MAX_REGEX_COUNT} across all your lists, so that scans stay fast.`,
   );
+}
+
+export function countRegexes(indicators: Indicator[]): number {
+  return indicators.filter(({ type }) => type === 'regex').length;
 }
