@@ -63,7 +63,7 @@ describe('adding', () => {
   test('names an unnamed feed after its host only', async () => {
     const { list } = await device.services.feeds.addFeed({
       ...FEED_INPUT,
-      url: 'me:SECRET@b.test/SECRET',
+      url: 'https://me:SECRET@b.test/SECRET',
       name: '',
     });
 
