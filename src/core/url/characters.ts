@@ -1,6 +1,5 @@
 /** Joiners after an Arabic or Indic letter are spelling, and part of the host or path that holds them. */
-const INVISIBLE_CHARACTER_PATTERN =
-  /(?<![\u0600-\u0DFF])[\u200C\u200D]|(?![\u200C\u200D])\p{Default_Ignorable_Code_Point}/gu;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}(?<![\u0600-\u0DFF][\u200C\u200D])/gu;
 
 export function isAscii(text: string): boolean {
   return !/[^\0-\x7f]/.test(text);

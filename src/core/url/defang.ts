@@ -3,7 +3,7 @@ const BRACKETED_DOT_PATTERN = / \[(?:\.|dot)\] |\[(?:\.|dot)\]/gi;
 const PARENTHESIZED_DOT_PATTERN = /(?<=[a-z\d]) ?[({](?:\.|dot)[)}] ?(?=[a-z\d])/gi;
 const BRACKETED_SEPARATOR_PATTERN = /\[(:\/\/|[:/@])\]/g;
 const DEFANGED_SCHEME_PATTERN = /h(?:xx|\[tt\]|\[xx\]|\*\*)p(s?):/gi;
-const DEFANGING_HINT_PATTERN = /[[({*]|xx/i;
+const DEFANGING_HINT_PATTERN = /[[({](?:[.:/@]|dot|tt|xx)|hxxp|h\*\*p/i;
 
 /** Undoes the notation that makes a link untappable: `hxxps[:]//bad[.]test` gives `https://bad.test`. */
 export function refangText(text: string): string {

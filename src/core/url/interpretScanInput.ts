@@ -21,11 +21,12 @@ export const SCAN_INPUT_ERRORS = {
 export type ScanInputInterpretation = { urls: ParsedUrl[] } | { errorMessage: string };
 
 /** Square brackets around hexadecimal digits and colons are an IPv6 address's own. */
-const WRAPPED_TEXT_PATTERN = /^(?:["'`<(“‘«]|\[(?![\da-f:]+\])){1,3}(.+?)["'`>)\]”’»]{1,3}[.,]?$/i;
+const WRAPPED_TEXT_PATTERN = /^(?:["'`<(“‘«]|\[(?![\da-f:]+\]))(.+)["'`>)\]”’»][.,]?$/i;
 const OTHER_SCHEME_PATTERN =
   /^(?:about|blob|data|file|geo|intent|javascript|magnet|mailto|sms|tel|vbscript):\S/i;
 const TRUNCATED_HOST_PATTERN = /^(?:https?:\/\/)?[\w-]+\.[\w.-]*?(?:…|\.{3})$/i;
-const PATH_TERMINATOR_PATTERN = new RegExp(PATH_TERMINATOR, 'u');
+/** A quote or dash inside a path is part of a typed link, as in `/didn’t-know`. */
+const PATH_END_PATTERN = new RegExp(`${PATH_TERMINATOR}(?![\\w/-])`, 'u');
 /** The start of `请访问example.com`, which a browser would read as one international host. */
 const LEADING_PROSE_PATTERN = new RegExp(`^[^/]*?(?:${PATH_TERMINATOR}|[${UNSPACED_LETTERS}])\\w`, 'u');
 /** `a.com,b.com` or `https://a.test/1;https://b.test/2`, but not a link in another's query or path. */
@@ -34,7 +35,7 @@ const LINK_SEPARATOR_PATTERN = /[,;，；、|]|[^=/]https?:\/\//i;
 /** Reads `text` as an address bar would. Null if it is rather a message that holds `extractedUrls`. */
 function parseTypedLink(text: string, extractedUrls: ParsedUrl[]): ParsedUrl | null {
   if (/\s/.test(text) || (extractedUrls.length > 1 && LINK_SEPARATOR_PATTERN.test(text))) return null;
-  if (PATH_TERMINATOR_PATTERN.test(text.replace(/^(?:https?:[/\\]*)?[^/\\?#]*/i, ''))) return null;
+  if (PATH_END_PATTERN.test(text.replace(/^(?:https?:[/\\]*)?[^/\\?#]*/i, ''))) return null;
   const url = normalizeUrl(text);
   if (!url || !(url.isIp || url.hostname === 'localhost' || hasRealOrReservedTld(url.hostname))) return null;
   if (url.isIp || hasScheme(text)) return url;
@@ -62,6 +63,8 @@ export function interpretScanInput(input: string): ScanInputInterpretation {
 
   const urls = extractUrls(text);
   const typedUrl = parseTypedLink(unwrappedText, urls);
+  // Extraction knows better where a path ends inside quotes or brackets.
+  if (unwrappedText !== text && typedUrl && typedUrl.hostname === urls[0]?.hostname) return { urls };
   if (typedUrl) return { urls: [typedUrl] };
   return urls.length > 0 ? { urls } : { errorMessage: explainMissingLink(text) };
 }

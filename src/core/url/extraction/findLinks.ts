@@ -24,6 +24,9 @@ const LINK_START_PATTERN = new RegExp(
   'gu',
 );
 
+/** Every match of `LINK_START_PATTERN` holds one of these, which are much cheaper to search for. */
+const LINK_HINT_PATTERN = /[.:][^\s.]/g;
+
 // Sticky patterns, for `matchAt`.
 const USER_INFO_PATTERN = new RegExp(`[^${DELIMITERS}/\\\\?#]*@`, 'uy');
 const HOST_PATTERN = new RegExp(`\\[[\\da-fA-F:.]+\\]|[^${DELIMITERS}!#$&'()*+,/:;=?@[\\\\\\]^{|}~]+`, 'uy');
@@ -108,7 +111,7 @@ function readLinkWithoutScheme(text: string, matchIndex: number, matchText: stri
   const textAfter = text.slice(hostEndIndex, hostEndIndex + CONTEXT_LENGTH);
   const hasPath = /^(?::\d+|\.)?(?:\/[^\s.,]|\?\w+=)/.test(textAfter);
   // A host after "@" belongs to an e-mail address, unless a path follows it: `paypal.com@bad.top/login`.
-  const userInfo = /[\w.+-]*@$/.exec(textBefore)?.[0] ?? '';
+  const userInfo = textBefore.endsWith('@') ? (/[\w.+-]*@$/.exec(textBefore)?.[0] ?? '') : '';
   if (userInfo && !hasPath) return noLink;
 
   const isCutAfterWww = /^www\./i.test(host) && matchAt(ELLIPSIS_PATTERN, text, hostEndIndex) !== '';
@@ -116,19 +119,27 @@ function readLinkWithoutScheme(text: string, matchIndex: number, matchText: stri
   return readAfterHost(text, hostIndex - userInfo.length, host, hostEndIndex);
 }
 
+function findLinkStart(text: string, fromIndex: number): RegExpExecArray | null {
+  LINK_HINT_PATTERN.lastIndex = fromIndex;
+  const hint = LINK_HINT_PATTERN.exec(text);
+  if (!hint) return null;
+  LINK_START_PATTERN.lastIndex = fromIndex + text.slice(fromIndex, hint.index).lastIndexOf(' ') + 1;
+  return LINK_START_PATTERN.exec(text);
+}
+
 /** Finds everything in a message that looks like a link, in order and in linear time. */
 export function findLinks(message: string): LinkMatch[] {
   const text = refangText(removeInvisibleCharacters(message));
   const links: LinkMatch[] = [];
-  LINK_START_PATTERN.lastIndex = 0;
-  for (let match = LINK_START_PATTERN.exec(text); match; match = LINK_START_PATTERN.exec(text)) {
+  let match = findLinkStart(text, 0);
+  while (match) {
     const [matchText, webScheme, otherSeparator] = match;
     let result: ReadResult;
     if (webScheme) result = readLinkWithScheme(text, match.index, match.index + webScheme.length);
     else if (otherSeparator) result = readOtherScheme(text, match.index);
     else result = readLinkWithoutScheme(text, match.index, matchText);
     if (result.link) links.push(result.link);
-    LINK_START_PATTERN.lastIndex = result.endIndex;
+    match = findLinkStart(text, result.endIndex);
   }
   return links;
 }

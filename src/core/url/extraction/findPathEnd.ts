@@ -45,7 +45,8 @@ function findBoundary(text: string, startIndex: number, openingCharacter: string
  */
 export function findPathEnd(text: string, startIndex: number, openingCharacter: string): number {
   // In "Seen example.com?It is new", the question mark starts no query.
-  if (!/^(?:[/\\#]|\?[\w.%-]+=|\?[a-z\d])/.test(text.slice(startIndex, startIndex + 64))) return startIndex;
+  if (!/^(?:[/\\#]|\?[\w.%-]+=|\?(?![A-Z][a-zA-Z]*\b)\w)/.test(text.slice(startIndex, startIndex + 64)))
+    return startIndex;
   const trailingCharacters = openingCharacter === '_' ? `${TRAILING_PUNCTUATION}_` : TRAILING_PUNCTUATION;
   let endIndex = findBoundary(text, startIndex, openingCharacter);
   while (endIndex > startIndex && trailingCharacters.includes(text.charAt(endIndex - 1))) endIndex -= 1;

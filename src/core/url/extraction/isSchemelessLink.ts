@@ -51,6 +51,6 @@ export function isSchemelessLink(candidate: SchemelessCandidate): boolean {
   const isCode = /[/\\]$/.test(textBefore) || candidate.textAfter.startsWith('()');
   if (isCode && !UNMISTAKABLE_TLD_PATTERN.test(tld)) return false;
   const isFileName = FILE_EXTENSION_TLDS.has(tld.toLowerCase()) && !/\.(?:com|gov|org|net)\.\w+$/i.test(host);
-  if (isFileName) return false;
+  if (isFileName) return /\bvisit:? +$/i.test(textBefore);
   return !isJoinedSentence(names, tld, candidate) || isPopularDomain(host.toLowerCase());
 }

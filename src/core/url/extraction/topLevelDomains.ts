@@ -7,9 +7,7 @@ function createWordSet(words: string): ReadonlySet<string> {
 }
 
 /** TLDs that, in a message, more often end a file name. */
-export const FILE_EXTENSION_TLDS = createWordSet(
-  'cab java md mk mov pl pm properties ps pub py rs sh so tf zip',
-);
+export const FILE_EXTENSION_TLDS = createWordSet('cab java md mk mov properties ps pub py rs sh so tf zip');
 
 /** TLDs that are also words with which a sentence often starts. */
 export const WORD_TLDS = createWordSet(
