@@ -21,4 +21,9 @@ export class BurstWindow {
     this.lastEventAt = now;
     return this.eventCount++;
   }
+
+  /** Makes the next event start a new burst. */
+  reset(): void {
+    this.lastEventAt = -Infinity;
+  }
 }

@@ -49,15 +49,23 @@ export class AlertDispatcher {
     const slot = this.store.status.nextAlertSlot;
     const alertSlotScanIds = [...this.store.status.alertSlotScanIds];
     alertSlotScanIds[slot] = scanId;
-    await Promise.all([
-      this.context.alertPresenter.presentAlert({
-        id: getSlotAlertId(slot),
-        ...createLinkAlertText(warning),
-        isSilent: burstIndex > 0,
-        scanId,
-      }),
-      this.store.updateStatus({ alertSlotScanIds, nextAlertSlot: (slot + 1) % ALERT_SLOT_COUNT }),
-    ]);
+    const nextAlertSlot = (slot + 1) % ALERT_SLOT_COUNT;
+    const alert = {
+      id: getSlotAlertId(slot),
+      ...createLinkAlertText(warning),
+      isSilent: burstIndex > 0,
+      scanId,
+    };
+    try {
+      await Promise.all([
+        this.context.alertPresenter.presentAlert(alert),
+        this.store.updateStatus({ alertSlotScanIds, nextAlertSlot }),
+      ]);
+    } catch (error) {
+      // The burst's one sound was not made, so the next alert makes it.
+      if (!alert.isSilent) this.alertBurst.reset();
+      throw error;
+    }
   }
 
   /** Leaves a dismissed alert alone, because presenting its id again would bring it back. */
