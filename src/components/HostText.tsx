@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitUrlForDisplay } from '../core/url/displayUrl';
+import type { ParsedUrl } from '../core/url/ParsedUrl';
+import { AppText } from './AppText';
+
+/** A link's host on one line. A long one loses its subdomain first, from the left, so its real domain shows. */
+export function HostText({ url }: { url: ParsedUrl }): ReactElement {
+  const { subdomain, domain } = splitUrlForDisplay(url);
+  return (
+    <View style={styles.row}>
+      {subdomain !== '' && (
+        <AppText color="secondaryText" numberOfLines={1} ellipsizeMode="head" style={styles.subdomain}>
+          {subdomain}
+        </AppText>
+      )}
+      <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="head" style={styles.domain}>
+        {domain}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', direction: 'ltr' },
+  subdomain: { flexShrink: 1 },
+  domain: { flexShrink: 0, maxWidth: '100%' },
+});

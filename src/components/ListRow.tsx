@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, spacing, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'onPress'> {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. It is part of the row's target, so it holds no control. */
+  trailing?: ReactNode;
+  /** A control with its own target, after the row. */
+  control?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  control,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const rowStyle = [styles.row, control ? styles.rowBeforeControl : null];
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.texts}>
+        {typeof title === 'string' ? <AppText variant="bodyStrong">{title}</AppText> : title}
+        {typeof subtitle === 'string' ? (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {trailing ?? (onPress && !control && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+  return (
+    <View style={[styles.container, control ? styles.containerWithControl : null]}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={rowStyle} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  containerWithControl: { paddingRight: spacing.md },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    minHeight: 56,
+  },
+  rowBeforeControl: { paddingRight: spacing.sm },
+  texts: { flex: 1 },
+}));

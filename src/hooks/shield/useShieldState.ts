@@ -1,0 +1,5 @@
+export type ShieldState = 'off' | 'on';
+
+export function useShieldState(): ShieldState {
+  return 'off';
+}
