@@ -1,0 +1,1 @@
+export { IocListsScreen as default } from '../../src/screens/iocLists/IocListsScreen';

@@ -1,0 +1,1 @@
+export { ScanResultScreen as default } from '../../src/screens/scanResult/ScanResultScreen';

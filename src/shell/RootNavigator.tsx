@@ -1,0 +1,42 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useServices } from '../hooks/useServices';
+import { useColors } from '../theme';
+import { ToastHost } from './ToastHost';
+
+export function RootNavigator({ hasCompletedOnboarding }: { hasCompletedOnboarding: boolean }): ReactElement {
+  const { alertPresenter, pageInspector } = useServices().context;
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(
+    () =>
+      alertPresenter.subscribeToTaps((scanId) => {
+        if (scanId) router.push(`/scan/${scanId}`);
+        else router.dismissTo('/shield');
+      }),
+    [alertPresenter],
+  );
+
+  return (
+    <>
+      <pageInspector.Host />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <Stack.Protected guard={hasCompletedOnboarding}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasCompletedOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { navigateTo, openTab, renderApp, setUpDevice } from '../../test/support/renderApp';
+
+const getDevice = setUpDevice();
+
+test('a tab opens its screen', async () => {
+  await renderApp(getDevice());
+
+  await openTab('Settings');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('an unknown route shows a not-found state', async () => {
+  await renderApp(getDevice());
+
+  await navigateTo('/nowhere');
+
+  expect(await screen.findByText('There’s nothing here')).toBeOnTheScreen();
+});
