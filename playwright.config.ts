@@ -8,4 +8,9 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: { launchOptions: chromiumLaunchOptions, viewport: { width: 390, height: 844 } },
+  projects: [
+    { name: 'export', testMatch: 'exportPreview.setup.ts' },
+    { name: 'sandbox', testMatch: 'page-sandbox*.spec.ts' },
+    { name: 'app', testMatch: '*.spec.ts', testIgnore: 'page-sandbox*', dependencies: ['export'] },
+  ],
 });
