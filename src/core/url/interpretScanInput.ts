@@ -1,10 +1,10 @@
 import { formatNumber } from '../text/formatCount';
 import { removeInvisibleCharacters, UNSPACED_LETTERS } from './characters';
 import { refangText } from './defang';
-import { findLinks } from './extraction/findLinks';
+import { findLinks, type LinkMatch } from './extraction/findLinks';
 import { PATH_TERMINATOR } from './extraction/findPathEnd';
 import { hasRealOrReservedTld } from './extraction/topLevelDomains';
-import { extractUrls } from './extractUrls';
+import { parseWebLinks } from './extractUrls';
 import { hasScheme, normalizeUrl } from './normalizeUrl';
 import type { ParsedUrl } from './ParsedUrl';
 
@@ -43,8 +43,8 @@ function parseTypedLink(text: string, extractedUrls: ParsedUrl[]): ParsedUrl | n
   return !startsWithProse && /^\w[\w.-]*$/.test(url.hostname) ? url : null;
 }
 
-function explainMissingLink(text: string): string {
-  const kinds = findLinks(text).map((link) => link.kind);
+function explainMissingLink(links: LinkMatch[]): string {
+  const kinds = links.map((link) => link.kind);
   if (kinds.includes('truncatedHost')) return SCAN_INPUT_ERRORS.truncatedHost;
   return kinds.includes('otherScheme') ? SCAN_INPUT_ERRORS.otherScheme : SCAN_INPUT_ERRORS.noLink;
 }
@@ -61,10 +61,11 @@ export function interpretScanInput(input: string): ScanInputInterpretation {
   }
   if (TRUNCATED_HOST_PATTERN.test(unwrappedText)) return { errorMessage: SCAN_INPUT_ERRORS.truncatedHost };
 
-  const urls = extractUrls(text);
+  const links = findLinks(text);
+  const urls = parseWebLinks(links);
   const typedUrl = parseTypedLink(unwrappedText, urls);
   // Extraction knows better where a path ends inside quotes or brackets.
   if (unwrappedText !== text && typedUrl && typedUrl.hostname === urls[0]?.hostname) return { urls };
   if (typedUrl) return { urls: [typedUrl] };
-  return urls.length > 0 ? { urls } : { errorMessage: explainMissingLink(text) };
+  return urls.length > 0 ? { urls } : { errorMessage: explainMissingLink(links) };
 }
