@@ -58,7 +58,7 @@ export class DeviceNotificationSource implements NotificationSource {
     const { handler } = this;
     if (!handler) return;
     for (const notification of this.listenerModule.takeNotifications()) {
-      const delivery = Promise.allSettled([handler(notification)]).then(() =>
+      const delivery: Promise<unknown> = Promise.allSettled([handler(notification)]).then(() =>
         this.pendingDeliveries.delete(delivery),
       );
       this.pendingDeliveries.add(delivery);
