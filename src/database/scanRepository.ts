@@ -1,6 +1,6 @@
 import { asc, desc, eq, sql } from 'drizzle-orm';
 import type { Finding } from '../core/model/finding';
-import type { RedirectHop, Scan, ScanDetails } from '../core/model/scan';
+import type { Scan, ScanDetails } from '../core/model/scan';
 import type { Session } from './Database';
 import { findings, redirectHops, scans } from './schema/scans';
 
@@ -21,12 +21,22 @@ export async function insertFindings(
   await orm.insert(findings).values(newFindings.map((finding) => ({ id: createUuid(), scanId, ...finding })));
 }
 
-export async function insertHop(
-  { orm, createUuid }: Session,
+/** Replaces all findings and hops of `scanId`. */
+export async function replaceScanResults(
+  session: Session,
   scanId: string,
-  hop: RedirectHop,
+  results: Pick<ScanDetails, 'findings' | 'hops'>,
 ): Promise<void> {
-  await orm.insert(redirectHops).values({ id: createUuid(), scanId, ...hop });
+  const { orm, createUuid } = session;
+  await orm.delete(findings).where(eq(findings.scanId, scanId));
+  await orm.delete(redirectHops).where(eq(redirectHops.scanId, scanId));
+  await insertFindings(session, scanId, results.findings);
+  if (results.hops.length === 0) return;
+  await orm.insert(redirectHops).values(results.hops.map((hop) => ({ id: createUuid(), scanId, ...hop })));
+}
+
+export function listRunningScans({ orm }: Session): Promise<Scan[]> {
+  return orm.select().from(scans).where(eq(scans.status, 'running'));
 }
 
 export async function getScan({ orm }: Session, scanId: string): Promise<Scan | null> {

@@ -1,3 +1,4 @@
+import { BRAND_SIGN_IN_PAGE, INJECTED_TRACKER_PAGE, NEWS_PAGE } from './fixturePages';
 import {
   respondWith,
   respondWithPage,
@@ -26,6 +27,19 @@ export const DEFAULT_ROUTES: Record<string, RouteHandler> = {
       'theme=dark; Secure',
     ],
   }),
+  '/news': respondWithPage(NEWS_PAGE),
+  '/brand-sign-in': respondWithPage(BRAND_SIGN_IN_PAGE),
+  '/injected-tracker': respondWithPage(INJECTED_TRACKER_PAGE, SECURITY_HEADERS),
+  '/to-ip': respondWithRedirect('https://links.example/to-ip/2', 301),
+  '/to-ip/2': respondWithRedirect('http://parcel-status.example/to-ip/3'),
+  '/to-ip/3': respondWithRedirect('http://203.0.113.7/parcel'),
+  '/parcel': respondWithPage('<!doctype html><title>Your parcel is waiting</title>'),
+  '/download.apk': respondWith(200, { 'Content-Type': 'application/vnd.android.package-archive' }, 'PK'),
+  '/loop': respondWithRedirect('/loop/2'),
+  '/loop/2': respondWithRedirect('/loop'),
+  '/meta-refresh': respondWithPage(
+    '<meta http-equiv="refresh" content="0; url=https://shop.example/landing">',
+  ),
   '/stalled': () => undefined,
   '/feeds/plain.txt': respondWithText('# Sample feed\nbad.test\nhttps://worse.test/login\n198.51.100.0/24\n'),
   '/feeds/error': respondWith(500, { 'Content-Type': 'text/plain' }, 'Internal Server Error'),

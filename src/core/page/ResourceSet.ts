@@ -1,0 +1,48 @@
+import type { ParsedUrl } from '../url/ParsedUrl';
+import { parseUrl } from '../url/parseUrl';
+import type { ResourceKind } from './PageObservations';
+
+export const MAX_RESOURCES_PER_KIND = 500;
+/** Keeps a page from filling a kind's allowance with one host's URLs to hide the others. */
+const MAX_RESOURCES_PER_HOST = 100;
+const MAX_REFERENCE_LENGTH = 2000;
+const AUTHORITY_PATTERN = /^\s*(?:https?:)?[/\\]{2,}([^/\\?#]*)/i;
+
+export interface Resource {
+  kind: ResourceKind;
+  url: ParsedUrl;
+}
+
+/** The distinct resources of a page, bounded by kind and by host. */
+export class ResourceSet {
+  /** True if a kind's allowance was used up, so that a whole host may be missing. */
+  hasOverflowed = false;
+  private readonly resourcesByKey = new Map<string, Resource>();
+  private readonly counts = new Map<string, number>();
+
+  /** The limits apply before `reference` is parsed, because parsing is most of the cost. */
+  addResource(kind: ResourceKind, reference: string, baseUrl?: string): void {
+    const hostKey = `${kind} ${AUTHORITY_PATTERN.exec(reference)?.[1] ?? ''}`;
+    const hostCount = this.counts.get(hostKey) ?? 0;
+    const kindCount = this.counts.get(kind) ?? 0;
+    if (hostCount >= MAX_RESOURCES_PER_HOST) return;
+    if (kindCount >= MAX_RESOURCES_PER_KIND) {
+      this.hasOverflowed = true;
+      return;
+    }
+    const url = parseUrl(reference.slice(0, MAX_REFERENCE_LENGTH), baseUrl);
+    if (!url || this.resourcesByKey.has(`${kind} ${url.href}`)) return;
+    // The sandbox may know only the origin of a resource that the parser has already seen in full.
+    if (hostCount > 0 && isOriginOnly(url)) return;
+    this.resourcesByKey.set(`${kind} ${url.href}`, { kind, url });
+    this.counts.set(hostKey, hostCount + 1).set(kind, kindCount + 1);
+  }
+
+  listResources(): Resource[] {
+    return [...this.resourcesByKey.values()];
+  }
+}
+
+export function isOriginOnly(url: ParsedUrl): boolean {
+  return url.pathname === '/' && url.search === '';
+}
