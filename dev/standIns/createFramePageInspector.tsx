@@ -32,6 +32,25 @@ function FrameSandbox({ session }: SandboxViewProps): ReactNode {
     return () => window.removeEventListener('message', handleMessage);
   }, [session]);
 
+  // A frame can take the focus from its embedder, which a native web view cannot.
+  useLayoutEffect(() => {
+    let focusedElement = document.activeElement;
+    const handleFocusIn = (): void => {
+      focusedElement = document.activeElement;
+    };
+    const restoreFocus = (): void => {
+      if (document.activeElement === frameRef.current && focusedElement instanceof HTMLElement)
+        focusedElement.focus();
+    };
+    const handleBlur = (): void => void setTimeout(restoreFocus);
+    window.addEventListener('focusin', handleFocusIn);
+    window.addEventListener('blur', handleBlur);
+    return () => {
+      window.removeEventListener('focusin', handleFocusIn);
+      window.removeEventListener('blur', handleBlur);
+    };
+  }, []);
+
   // The sandbox attribute denies the wrapper the preview's origin, and makes Chromium run it in another process.
   return (
     <iframe

@@ -24,11 +24,12 @@ interface QueueEntry {
 /** Runs inspections one at a time. Its timers are outside the sandbox, so a hung page cannot stop them. */
 export class InspectionQueue {
   private readonly sessionChanges = new Emitter();
-  /** The first entry is running, and the others are waiting. */
-  private entries: QueueEntry[] = [];
+  private readonly entries = new Set<QueueEntry>();
+  private runningEntry: QueueEntry | null = null;
   private session: SandboxSession | null = null;
   private nextSessionId = 1;
   private isHostMounted = false;
+  private isCoolingDown = false;
 
   readonly subscribe = this.sessionChanges.subscribe;
   readonly getSession = (): SandboxSession | null => this.session;
@@ -38,8 +39,7 @@ export class InspectionQueue {
     this.isHostMounted = true;
     return () => {
       this.isHostMounted = false;
-      // In reverse, so that ending the running entry starts no other.
-      for (const entry of [...this.entries].reverse()) this.finishEntry(entry, 'unavailable');
+      for (const entry of this.entries) this.finishEntry(entry, 'unavailable');
     };
   }
 
@@ -52,15 +52,18 @@ export class InspectionQueue {
         handleAbort: () => this.finishEntry(entry, 'cancelled'),
         resolve,
       };
-      this.entries.push(entry);
+      this.entries.add(entry);
       request.signal.addEventListener('abort', entry.handleAbort);
       if (request.signal.aborted) this.finishEntry(entry, 'cancelled');
       else if (!this.isHostMounted) this.finishEntry(entry, 'unavailable');
-      else if (this.entries.length === 1) this.startEntry(entry);
+      else this.startNextEntry();
     });
   }
 
-  private startEntry(entry: QueueEntry): void {
+  private startNextEntry(): void {
+    const [entry] = this.entries;
+    if (!entry || this.runningEntry || this.isCoolingDown) return;
+    this.runningEntry = entry;
     const pageUrl = parseUrl(entry.request.url);
     if (!pageUrl) return this.finishEntry(entry, 'unavailable');
     entry.timers.push(setTimeout(() => this.finishEntry(entry, 'timeout'), SANDBOX_TIMING.maxRunTimeMs));
@@ -73,21 +76,27 @@ export class InspectionQueue {
   }
 
   private handleMessage(entry: QueueEntry, message: unknown): void {
-    if (entry !== this.entries[0]) return;
+    if (entry !== this.runningEntry) return;
     const outcome = entry.accumulator.addMessage(message);
     if (outcome !== 'pending') this.finishEntry(entry, outcome === 'done' ? 'completed' : 'crashed');
   }
 
   private finishEntry(entry: QueueEntry, status: PageInspection['status']): void {
-    const index = this.entries.indexOf(entry);
-    if (index === -1) return;
-    this.entries.splice(index, 1);
+    if (!this.entries.delete(entry)) return;
     for (const timer of entry.timers) clearTimeout(timer);
     entry.request.signal.removeEventListener('abort', entry.handleAbort);
     entry.resolve({ status, observations: entry.accumulator.observations });
-    if (index > 0) return;
+    if (entry === this.runningEntry) this.endSession();
+  }
+
+  private endSession(): void {
+    this.runningEntry = null;
+    this.isCoolingDown = true;
     this.setSession(null);
-    if (this.entries[0]) this.startEntry(this.entries[0]);
+    setTimeout(() => {
+      this.isCoolingDown = false;
+      this.startNextEntry();
+    }, SANDBOX_TIMING.cooldownMs);
   }
 
   private setSession(session: SandboxSession | null): void {

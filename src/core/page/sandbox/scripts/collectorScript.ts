@@ -13,7 +13,6 @@ export const COLLECTOR_SCRIPT = String.raw`
     'script[src]:not([nomodule]):is(:not([type]), [type=""], [type=module], [type$=javascript i])';
 
   const pageUrl = document.currentScript.dataset.pageUrl;
-  const baseElement = document.querySelector('base');
   const startTimer = setTimeout.bind(window);
   const addListener = uncurry(EventTarget.prototype.addEventListener);
   const startTime = getTime();
@@ -44,8 +43,10 @@ export const COLLECTOR_SCRIPT = String.raw`
 
   function handleClick(event) {
     const link = event.composedPath().find((node) => node instanceof HTMLAnchorElement);
-    // The page's own handlers may still cancel the click.
-    if (link) queueMicrotask(() => event.defaultPrevented || reportRedirect(getAttribute(link, 'href')));
+    if (!link || event.defaultPrevented) return;
+    // A blocked navigation would end the page, and would be reported by origin only.
+    event.preventDefault();
+    reportRedirect(getAttribute(link, 'href'));
   }
 
   function handleParsed() {
@@ -64,17 +65,16 @@ export const COLLECTOR_SCRIPT = String.raw`
     flushEvents();
   }
 
-  // document.open(), which a late document.write() implies, erases all listeners and the base element.
+  // document.open(), which a late document.write() implies, erases all listeners.
   function attachToDocument() {
     addListener(window, 'securitypolicyviolation', handleViolation, true);
     addListener(window, 'DOMContentLoaded', handleParsed, true);
     addListener(window, 'error', handleError);
-    addListener(window, 'click', handleClick, true);
+    addListener(window, 'click', handleClick);
     addListener(window, 'beforeunload', collect, true);
     addListener(window, 'pagehide', finish, true);
     addListener(document, 'load', handleScriptEnd, true);
     addListener(document, 'error', handleScriptEnd, true);
-    if (queryAll(document, 'base[href]').length === 0) queryAll(document, 'head')[0]?.prepend(baseElement);
   }
 
   // The sandbox blocks these without an event that names the URL.

@@ -65,6 +65,16 @@ export const GUARD_SCRIPT = String.raw`
     });
   }
 
+  // The counterpart of the rule in filterMarkup: a lazy frame is removed before it connects.
+  function makeCreatedFramesLazy() {
+    const createElement = uncurry(Document.prototype.createElement);
+    Document.prototype.createElement = function (...values) {
+      const element = createElement(this, ...values);
+      if (element instanceof HTMLIFrameElement) element.loading = 'lazy';
+      return element;
+    };
+  }
+
   // frame-src does not apply to srcdoc. An observer runs before a nested frame's document can load.
   function removeNestedFrames(root, onFrame) {
     const observer = new NativeMutationObserver(() => {
@@ -79,6 +89,7 @@ export const GUARD_SCRIPT = String.raw`
     removeUnsafeApis();
     filterDynamicMarkup();
     disableResourceHints();
+    makeCreatedFramesLazy();
     removeNestedFrames(document, onFrame);
 
     const attachShadow = uncurry(Element.prototype.attachShadow);

@@ -18,9 +18,12 @@ export const MARKUP_FILTER_SCRIPT = String.raw`
     return result + sliceText(text, index);
   }
 
-  // A link element can preconnect, and a declarative shadow root would hide nested frames from the guard.
   function filterMarkup(html) {
-    const htmlWithoutLinks = replaceMatches(html, /<link(?=[\s/>])/gi, () => '<meta');
-    return replaceMatches(htmlWithoutLinks, /shadowrootmode/gi, (name) => 'inert_' + name);
+    // A link element can preconnect.
+    html = replaceMatches(html, /<link(?=[\s/>])/gi, () => '<meta');
+    // Chromium connects to a frame's host before it applies frame-src, unless the frame is lazy.
+    html = replaceMatches(html, /<iframe(?=[\s/])/gi, (tag) => tag + ' loading=lazy');
+    // A declarative shadow root would hide nested frames from the guard.
+    return replaceMatches(html, /shadowrootmode/gi, (name) => 'inert_' + name);
   }
 `;

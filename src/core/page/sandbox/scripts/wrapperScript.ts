@@ -42,10 +42,10 @@ export const WRAPPER_SCRIPT = String.raw`
     ].join('');
   }
 
-  // The browser reveals only the origin of a blocked navigation, or only the scheme if it is not a web URL.
+  // The browser reveals only the origin of a blocked navigation, and nothing if it is not to a web URL.
   // The full URL is known if the page's source assigns exactly one matching literal to location.
   function completeRedirectUrl(blockedUri, page, baseUrl) {
-    const prefix = blockedUri.includes(':') ? new URL('/', blockedUri).href : blockedUri + ':';
+    const originUrl = /^https?:/.test(blockedUri) ? new URL('/', blockedUri).href : null;
     const pattern = /\blocation(?:(?:\.href)?\s*=|\.(?:assign|replace)\()\s*(["'])([^"'\\\s]+)\1(?!\s*\+)/g;
     const urls = new Set();
     for (const match of page.html.matchAll(pattern)) {
@@ -55,8 +55,10 @@ export const WRAPPER_SCRIPT = String.raw`
         // A literal that is no URL cannot be the target.
       }
     }
-    const candidates = [...urls].filter((url) => url.startsWith(prefix));
-    return (candidates.length === 1 ? candidates[0] : prefix).slice(0, LIMITS.maxUrlLength);
+    const candidates = [...urls].filter((url) =>
+      originUrl ? url.startsWith(originUrl) : !/^(?:https?|about|javascript):/.test(url),
+    );
+    return candidates.length === 1 ? candidates[0] : originUrl;
   }
 
   // The collector runs first, so the frame's first message is the collector's. The page never gets the port.
@@ -76,17 +78,20 @@ export const WRAPPER_SCRIPT = String.raw`
 
   function runPage(page) {
     const baseUrl = findBaseUrl(page);
+    // The frame falls back to this base URL when document.open() erases its own.
+    document.head.append(Object.assign(document.createElement('base'), { href: baseUrl }));
+
     const frame = document.createElement('iframe');
     frame.setAttribute('sandbox', 'allow-scripts');
     frame.setAttribute('credentialless', '');
-    frame.setAttribute('inert', '');
     frame.style.cssText = 'width: 390px; height: 844px; border: 0';
     frame.srcdoc = buildFrameDocument(page, baseUrl);
 
     relayCollectorMessages(frame);
     document.addEventListener('securitypolicyviolation', (event) => {
       if (event.effectiveDirective !== 'frame-src') return;
-      sendEvents([{ type: 'redirect', url: completeRedirectUrl(event.blockedURI, page, baseUrl) }]);
+      const url = completeRedirectUrl(event.blockedURI, page, baseUrl);
+      if (url) sendEvents([{ type: 'redirect', url: url.slice(0, LIMITS.maxUrlLength) }]);
       // A blocked navigation replaces the page, so only messages that are already under way can follow.
       setTimeout(() => sendEvents([{ type: 'done' }]), TIMING.pollIntervalMs);
     });
