@@ -2,6 +2,8 @@ import { AppState, Linking } from 'react-native';
 import { nativeSharing } from '../../../test/phone/nativeModules/nativeSharing';
 import { deviceSharedTextSource } from './deviceSharedTextSource';
 
+jest.unmock('expo-linking');
+
 let listener;
 
 const shareText = (value) => nativeSharing.state.incomingPayloads.push({ shareType: 'text', value });
