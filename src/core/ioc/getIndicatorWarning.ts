@@ -1,8 +1,61 @@
-import { getDomain } from 'tldts';
+import { getBrands } from '../data/brands';
+import { isPopularDomain } from '../data/popularDomains';
+import { isSharedHost, isUserContentHost } from '../data/sharedHosts';
+import { isShortener } from '../data/shorteners';
 import type { Indicator } from '../model/ioc';
+import { parseUrl } from '../url/parseUrl';
+import { compileIndicatorRegex } from './compileIndicatorRegex';
+import { getIndicatorKey } from './getIndicatorKey';
 
-export function getIndicatorWarning({ type, value }: Indicator): string | null {
-  return type === 'domain' && getDomain(value, { allowPrivateDomains: true }) === null
-    ? `This would flag every site hosted under ${value}.`
+/** A range with a shorter prefix is larger than a whole provider's network. */
+const MIN_PREFIX_LENGTHS = { ipv4: 9, ipv6: 20 };
+
+function getDomainWarning(domain: string): string | null {
+  const url = parseUrl(`https://${domain}/`);
+  if (!url) return null;
+  if (isShortener(url)) return `This would flag every short link from ${domain}.`;
+  if (isSharedHost(url)) return `This would flag every page that anyone hosts on ${domain}.`;
+  const { registrableDomain, subdomain } = url;
+  if (registrableDomain === null || !isPopularDomain(registrableDomain)) return null;
+  if (subdomain === '' || subdomain === 'www') return `This would flag all of ${domain}, a popular site.`;
+  return isUserContentHost(url) ? null : `This would flag part of ${registrableDomain}, a popular site.`;
+}
+
+/** A URL entry covers one page, so only a home page is reason to ask. */
+function getUrlWarning(indicator: Indicator): string | null {
+  const key = getIndicatorKey(indicator);
+  const domain = key.startsWith('www.') ? key.slice('www.'.length) : key;
+  return isPopularDomain(domain) ? `This would flag the home page of ${domain}, a popular site.` : null;
+}
+
+function getIpWarning(value: string): string | null {
+  const slashIndex = value.indexOf('/');
+  if (slashIndex === -1) return null;
+  const minPrefixLength = MIN_PREFIX_LENGTHS[value.includes(':') ? 'ipv6' : 'ipv4'];
+  return Number(value.slice(slashIndex + 1)) < minPrefixLength
+    ? 'This range covers millions of addresses.'
     : null;
+}
+
+function getRegexWarning(pattern: string): string | null {
+  const regex = compileIndicatorRegex(pattern);
+  if (regex.test('')) return 'This regex would flag every link.';
+  const brand = getBrands().find(
+    ({ domain }) => regex.test(`https://${domain}/`) || regex.test(`https://www.${domain}/`),
+  );
+  return brand ? `This regex would flag ${brand.domain}, a popular site.` : null;
+}
+
+/** Why a valid indicator would flag ordinary links too, in the user's words. Null if there is no sign that it would. */
+export function getIndicatorWarning(indicator: Indicator): string | null {
+  switch (indicator.type) {
+    case 'domain':
+      return getDomainWarning(indicator.value);
+    case 'url':
+      return getUrlWarning(indicator);
+    case 'ip':
+      return getIpWarning(indicator.value);
+    case 'regex':
+      return getRegexWarning(indicator.value);
+  }
 }

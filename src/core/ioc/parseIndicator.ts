@@ -1,22 +1,84 @@
-import type { Indicator, IocType } from '../model/ioc';
-import { normalizeUrl } from '../url/normalizeUrl';
-import { compileIndicatorRegex } from './compileIndicatorRegex';
+import type { IocType } from '../model/ioc';
+import { formatNumber } from '../text/formatCount';
+import { removeInvisibleCharacters } from '../url/characters';
+import { refangText } from '../url/defang';
+import { MAX_VALUE_LENGTH } from './limits';
+import {
+  describeUnsupportedValue,
+  FILE_NAME_REASON,
+  hasFileExtension,
+} from './values/describeUnsupportedValue';
+import type { IndicatorResult } from './values/IndicatorResult';
+import { parseDomain } from './values/parseDomain';
+import { parseIp } from './values/parseIp';
+import { isSlashDelimited, parseRegex } from './values/parseRegex';
+import { parseUrlValue } from './values/parseUrlValue';
 
-export type IndicatorResult = { indicator: Indicator } | { reason: string };
+export type { IndicatorResult };
 
-export function parseIndicator(text: string, type?: IocType): IndicatorResult {
-  const value = text.trim();
-  if (type === 'regex' || /^\/.+\/$/.test(value)) {
-    const pattern = value.replace(/^\/(.+)\/$/, '$1');
-    try {
-      compileIndicatorRegex(pattern);
-      return { indicator: { type: 'regex', value: pattern } };
-    } catch {
-      return { reason: 'This regex isn’t valid.' };
-    }
+const QUOTED_PATTERN = /^["'`“‘<](.*)["'`”’>]$/;
+const REGEX_METACHARACTER_PATTERN = /[\\^$*+?()[\]{}|]/;
+/** `https://bad\.test/.*` is a valid URL with the host `bad`, but nobody means that. */
+const REGEX_IDIOM_PATTERN = /\\[.dw]|\/\.[*+]/;
+const URL_PUNCTUATION_PATTERN = /[/?#]/;
+
+const LITERAL_TYPES = {
+  domain: { parseValue: parseDomain, reason: 'This isn’t a domain like bad.example.' },
+  url: { parseValue: parseUrlValue, reason: 'This isn’t a web address like https://bad.example/login.' },
+  ip: {
+    parseValue: parseIp,
+    reason: 'This isn’t an IP address or range like 203.0.113.9 or 198.51.100.0/24.',
+  },
+};
+
+/** Removes what copying from a report adds: invisible characters, surrounding spaces and quotes. */
+function unwrapValue(text: string): string {
+  return removeInvisibleCharacters(text).trim().replace(QUOTED_PATTERN, '$1').trim();
+}
+
+function parseBareLiteral(value: string): IndicatorResult | null {
+  if (value.length > MAX_VALUE_LENGTH) {
+    return { reason: `A value can’t be longer than ${formatNumber(MAX_VALUE_LENGTH)} characters.` };
   }
-  const url = normalizeUrl(value);
-  if (!url) return { reason: 'This isn’t a domain, URL, IP address or regex.' };
-  if (type === 'url' || value.includes('/')) return { indicator: { type: 'url', value: url.href } };
-  return { indicator: { type: url.isIp ? 'ip' : 'domain', value: url.hostname } };
+  const result = parseDomain(value);
+  if (result) {
+    return 'indicator' in result && hasFileExtension(result.indicator.value)
+      ? { reason: FILE_NAME_REASON }
+      : result;
+  }
+  return (
+    parseIp(value) ??
+    (URL_PUNCTUATION_PATTERN.test(value) && !REGEX_IDIOM_PATTERN.test(value) ? parseUrlValue(value) : null)
+  );
+}
+
+/** Parses a domain, an IP address or a URL. Null if `text` has none of those shapes. */
+export function parseLiteralIndicator(text: string): IndicatorResult | null {
+  return parseBareLiteral(refangText(unwrapValue(text)));
+}
+
+function inferIndicator(text: string): IndicatorResult {
+  const literalResult = parseLiteralIndicator(text);
+  if (literalResult) return literalResult;
+  // A regex is not refanged, because `[.]` is also how a regex writes a dot.
+  const value = unwrapValue(text);
+  if (value === '') return { reason: 'Enter a domain, URL, IP address or regex.' };
+  if (isSlashDelimited(value)) return parseRegex(value);
+  const unsupportedReason = describeUnsupportedValue(value);
+  if (unsupportedReason) return { reason: unsupportedReason };
+  // A normalized URL has no spaces, so text with one, such as "Indicators (May)", is prose.
+  if (REGEX_METACHARACTER_PATTERN.test(value) && !/\s/.test(value)) return parseRegex(value);
+  return { reason: 'This isn’t a domain, URL, IP address or regex.' };
+}
+
+/**
+ * Validates `text` and returns it in canonical form. The type is inferred from its shape unless `type` is given.
+ * Parsing a canonical value with its type returns the same indicator.
+ */
+export function parseIndicator(text: string, type?: IocType): IndicatorResult {
+  if (type === undefined) return inferIndicator(text);
+  if (type === 'regex') return parseRegex(text.trim());
+  const { parseValue, reason } = LITERAL_TYPES[type];
+  if (text.length > MAX_VALUE_LENGTH) return inferIndicator(text);
+  return parseValue(refangText(unwrapValue(text))) ?? { reason };
 }

@@ -1,10 +1,10 @@
-import { yieldToEventLoop } from '../async/yieldToEventLoop';
+import { TimeSlicer } from '../async/TimeSlicer';
 
-// On the phone TextDecoder is written in JavaScript, so a large input is decoded in chunks.
-const CHUNK_BYTE_COUNT = 256 * 1024;
+// Expo's TextDecoder is written in JavaScript, so one call on a large file would block the UI for seconds.
+const CHUNK_BYTE_COUNT = 32 * 1024;
 
 /** Decodes `bytes` and drops a leading BOM. Null if they are not valid UTF-8. */
-export async function decodeUtf8(bytes: Uint8Array): Promise<string | null> {
+export async function decodeUtf8(bytes: Uint8Array, slicer = new TimeSlicer()): Promise<string | null> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const chunks: string[] = [];
   for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
@@ -14,7 +14,7 @@ export async function decodeUtf8(bytes: Uint8Array): Promise<string | null> {
     } catch {
       return null;
     }
-    if (end < bytes.length) await yieldToEventLoop();
+    if (slicer.isYieldDue()) await slicer.yieldNow();
   }
   return chunks.join('');
 }

@@ -1,0 +1,126 @@
+import { IocFileError } from '../IocFileError';
+import { describeUnsupportedValue } from '../values/describeUnsupportedValue';
+import { isSlashDelimited } from '../values/parseRegex';
+import { ADBLOCK_HEADER_PATTERN, isAdblockRule } from './adblock';
+import { isCommentLine, splitComment } from './comments';
+import { DELIMITERS, isIndicatorCell, SAMPLE_LINE_COUNT, splitCsvLine, type Table } from './csvRows';
+import { getDeclaredType } from './declaredTypes';
+import type { FieldLayout } from './fieldLayout';
+import { findCsvHeader } from './findCsvHeader';
+import { parseHostsLine } from './readPlainList';
+
+const SAMPLE_ROW_COUNT = 20;
+const MAX_COLUMN_COUNT = 100;
+/** Excel's way to name the delimiter. */
+const SEPARATOR_LINE_PATTERN = /^"?sep=.\W*$/i;
+/** Words, unlike the numbers, dates and addresses of a data row. */
+const COLUMN_NAME_PATTERN = /^(?:[^\d.][^.]{0,40})?$/;
+
+function isPlainListSyntax(line: string): boolean {
+  return (
+    ADBLOCK_HEADER_PATTERN.test(line) ||
+    isAdblockRule(line) ||
+    isSlashDelimited(line) ||
+    line.startsWith('^') ||
+    parseHostsLine(line) !== null
+  );
+}
+
+/** `http://bad.test/a,b` is one URL or two cells. It takes a declared format or several such lines to split it. */
+function splitSampleRows(
+  sampleLines: string[],
+  delimiter: string,
+  isDeclaredCsv: boolean,
+): string[][] | null {
+  const delimitedLines = sampleLines.filter((line) => line.includes(delimiter) && !isPlainListSyntax(line));
+  if (delimitedLines.length <= sampleLines.length / 2) return null;
+  const rows = delimitedLines
+    .map((line) => splitCsvLine(line, delimiter))
+    .filter((cells) => cells.length > 1);
+  if (rows.length <= sampleLines.length / 2 || rows.some((cells) => cells.length > MAX_COLUMN_COUNT))
+    return null;
+  const isRegular =
+    rows.length >= 3 &&
+    rows.length === sampleLines.length &&
+    rows.every(({ length }) => length === rows[0]?.length);
+  const isOneUrl = (line: string): boolean => !/\s/.test(line) && isIndicatorCell(line);
+  return isDeclaredCsv || isRegular || !delimitedLines.every(isOneUrl) ? rows : null;
+}
+
+/** Infers the columns of a table without a header from their cells. Null if none holds indicators. */
+function inferFieldLayout(rows: string[][]): FieldLayout | null {
+  const columnCount = Math.max(...rows.map(({ length }) => length));
+  const indexes = Array.from({ length: columnCount }, (_, index) => index);
+  const getCells = (index: number): string[] => rows.map((cells) => cells[index] ?? '').filter(Boolean);
+  const isMostly = (index: number, isMatch: (cell: string) => boolean): boolean =>
+    getCells(index).filter(isMatch).length > getCells(index).length / 2;
+
+  const valueIndex =
+    indexes.find(
+      (index) =>
+        isMostly(index, (cell) => isIndicatorCell(cell) || describeUnsupportedValue(cell) !== null) &&
+        getCells(index).some(isIndicatorCell),
+    ) ?? indexes.find((index) => getCells(index).some(isIndicatorCell));
+  if (valueIndex === undefined) return null;
+  const readsEveryValue = indexes.every(
+    (index) => getCells(index).length === 0 || isMostly(index, isIndicatorCell),
+  );
+  const typeIndex = indexes.find(
+    (index) => index !== valueIndex && isMostly(index, (cell) => getDeclaredType(cell) !== 'unknown'),
+  );
+  const isNote = (cell: string): boolean => /[a-z]{3}/i.test(cell) && !isIndicatorCell(cell);
+  return {
+    // Rows below the sample can be longer.
+    valueIndexes: readsEveryValue
+      ? Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => index)
+      : [valueIndex],
+    readsEveryValue,
+    typeIndex: readsEveryValue ? undefined : typeIndex,
+    noteIndexes: indexes.filter(
+      (index) => index !== valueIndex && index !== typeIndex && isMostly(index, isNote),
+    ),
+  };
+}
+
+function createMissingColumnError(cells: string[]): IocFileError {
+  const columnList = cells
+    .filter(Boolean)
+    .slice(0, 4)
+    .map((cell) => `“${cell.slice(0, 24)}”`)
+    .join(', ');
+  return new IocFileError(
+    `No column of indicators was found among ${columnList}. Name the column “value”, “url”, “domain” or “ip”.`,
+  );
+}
+
+/**
+ * Returns how to read `lines` as a table, or null if they are a plain list.
+ * Throws an `IocFileError` for a table whose column of indicators is unknown: a guess could pick the references.
+ */
+export function detectTable(lines: string[], isDeclaredCsv: boolean): Table | null {
+  const header = findCsvHeader(lines);
+  if (header) return header;
+
+  const startIndex = SEPARATOR_LINE_PATTERN.test(lines[0] ?? '') ? 1 : 0;
+  const headLines = lines.slice(startIndex, SAMPLE_LINE_COUNT).map((line) => line.trim());
+  // In a file with Spamhaus's `; comment` lines, a semicolon is no delimiter.
+  if (headLines[0]?.startsWith('; ')) return null;
+  const sampleLines = headLines
+    .filter((line) => /[^\s,;|"]/.test(line) && !isCommentLine(line))
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map((line) => splitComment(line).content);
+
+  let unrecognizedCells: string[] | undefined;
+  for (const delimiter of DELIMITERS) {
+    const rows = splitSampleRows(sampleLines, delimiter, isDeclaredCsv);
+    if (!rows?.[0]) continue;
+    const hasHeader =
+      rows.length > 1 &&
+      rows[0].every((cell) => COLUMN_NAME_PATTERN.test(cell) && describeUnsupportedValue(cell) === null);
+    const layout = hasHeader ? null : inferFieldLayout(rows);
+    if (layout) return { delimiter, layout, headerCells: null, startIndex };
+    if (hasHeader) unrecognizedCells ??= rows[0];
+  }
+  if (unrecognizedCells) throw createMissingColumnError(unrecognizedCells);
+  return null;
+}
