@@ -1,4 +1,4 @@
-import type { Verdict } from './scan';
+import type { Scan, Verdict } from './scan';
 
 export const HISTORY_KINDS = [
   'scan',
@@ -22,4 +22,30 @@ export interface HistoryEvent {
   /** The displayed verdict of the scan, copied here so that the verdict filter uses an index. */
   verdict: Verdict | null;
   at: number;
+}
+
+export interface HistoryFilter {
+  kind: HistoryKind | null;
+  verdict: Verdict | null;
+  searchText: string;
+}
+
+export const NO_HISTORY_FILTER: HistoryFilter = { kind: null, verdict: null, searchText: '' };
+
+export type ScanOutline = Pick<
+  Scan,
+  'id' | 'kind' | 'trigger' | 'status' | 'verdict' | 'score' | 'sourceApp'
+>;
+
+/** An event with what its row shows about the scan it refers to. */
+export interface HistoryEntry extends HistoryEvent {
+  /** Orders events that have the same `at`. */
+  sequence: number;
+  scan: ScanOutline | null;
+  /** The automatic follow-up of a shield alert. */
+  followUp: ScanOutline | null;
+}
+
+export function isScanEvent({ kind }: HistoryEvent): boolean {
+  return kind === 'scan' || kind === 'shield_alert' || kind === 'open_anyway';
 }

@@ -17,6 +17,7 @@ export const historyEvents = sqliteTable(
     index('history_events_at').on(table.at),
     index('history_events_kind_at').on(table.kind, table.at),
     index('history_events_verdict_at').on(table.verdict, table.at),
+    index('history_events_kind_verdict_at').on(table.kind, table.verdict, table.at),
     index('history_events_ref_id').on(table.refId),
   ],
 );

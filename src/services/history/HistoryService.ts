@@ -1,5 +1,56 @@
+import type { HistoryEntry, HistoryFilter } from '../../core/model/history';
+import { normalizeUrl } from '../../core/url/normalizeUrl';
+import {
+  deleteAllHistory,
+  deleteHistoryEvent,
+  restoreDeletedRows,
+  type DeletedRows,
+} from '../../database/historyDeletionRepository';
+import { listHistoryEntries, type HistoryCursor } from '../../database/historyListRepository';
 import type { ServiceContext } from '../ServiceContext';
+
+export type { DeletedRows, HistoryCursor };
+
+/** SQLite refuses a LIKE pattern over 50,000 bytes, and a longer prefix would narrow nothing further. */
+const MAX_SEARCH_LENGTH = 2000;
 
 export class HistoryService {
   constructor(private readonly context: ServiceContext) {}
+
+  listEntries(
+    { searchText, ...filter }: HistoryFilter,
+    cursor: HistoryCursor | null,
+    limit: number,
+  ): Promise<HistoryEntry[]> {
+    const query = { ...filter, searchTexts: listSearchSpellings(searchText), cursor, limit };
+    return this.context.database.read((session) => listHistoryEntries(session, query));
+  }
+
+  /** Deletes at once, from the database file too. `undoDeletion` takes the result. */
+  async deleteEvent(eventId: string): Promise<DeletedRows> {
+    const { database } = this.context;
+    const deletedRows = await database.write((session) => deleteHistoryEvent(session, eventId));
+    await database.checkpoint();
+    return deletedRows;
+  }
+
+  undoDeletion(deletedRows: DeletedRows): Promise<void> {
+    return this.context.database.write((session) => restoreDeletedRows(session, deletedRows));
+  }
+
+  async clearHistory(): Promise<void> {
+    const { database, alertPresenter } = this.context;
+    await database.write(deleteAllHistory);
+    await database.checkpoint();
+    await alertPresenter.dismissAllAlerts();
+  }
+}
+
+/** Links are stored in punycode, so `münchen` is also searched for as `xn--mnchen-3ya`. */
+function listSearchSpellings(searchText: string): string[] {
+  const text = searchText.trim().slice(0, MAX_SEARCH_LENGTH);
+  if (text === '') return [];
+  const hasOnlyAscii = /^[\0-\x7f]*$/.test(text);
+  const url = hasOnlyAscii ? null : normalizeUrl(text.includes('://') ? text : `https://${text}`);
+  return url ? [text, url.href.replace(/^https?:\/\/|\/$/g, '')] : [text];
 }

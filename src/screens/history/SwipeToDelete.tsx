@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { createStyles } from '../../theme';
+
+interface SwipeToDeleteProps {
+  children: ReactNode;
+  onDelete(): void;
+}
+
+/** Swiping left uncovers a delete button. Screen readers use the row's own delete action in its place. */
+export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Swipeable
+      overshootRight={false}
+      childrenContainerStyle={styles.content}
+      renderRightActions={() => (
+        <Touchable aria-hidden aria-label="Delete" tabIndex={-1} onPress={onDelete} style={styles.action}>
+          <Icon name="trash" size={22} color="onSolid" />
+        </Touchable>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { backgroundColor: colors.card },
+  action: { width: 84, alignItems: 'center', backgroundColor: colors.tones.malicious.solid },
+}));
