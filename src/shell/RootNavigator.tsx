@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../hooks/useServices';
 import { useColors } from '../theme';
+import { SharedTextHandler } from './SharedTextHandler';
 import { ToastHost } from './ToastHost';
 
 export function RootNavigator({ hasCompletedOnboarding }: { hasCompletedOnboarding: boolean }): ReactElement {
@@ -36,6 +37,7 @@ export function RootNavigator({ hasCompletedOnboarding }: { hasCompletedOnboardi
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
+      <SharedTextHandler />
       <ToastHost />
     </>
   );
