@@ -11,6 +11,7 @@ CREATE TABLE `history_events` (
 CREATE INDEX `history_events_at` ON `history_events` (`at`);--> statement-breakpoint
 CREATE INDEX `history_events_kind_at` ON `history_events` (`kind`,`at`);--> statement-breakpoint
 CREATE INDEX `history_events_verdict_at` ON `history_events` (`verdict`,`at`);--> statement-breakpoint
+CREATE INDEX `history_events_kind_verdict_at` ON `history_events` (`kind`,`verdict`,`at`);--> statement-breakpoint
 CREATE INDEX `history_events_ref_id` ON `history_events` (`refId`);--> statement-breakpoint
 CREATE TABLE `feed_sources` (
 	`id` text PRIMARY KEY NOT NULL,
