@@ -1,5 +1,7 @@
-export type ShieldState = 'off' | 'on';
+import type { ShieldState } from '../../core/model/shield';
+import { useShieldOverview } from './useShieldOverview';
 
-export function useShieldState(): ShieldState {
-  return 'off';
+/** Null until the first check has finished. */
+export function useShieldState(): ShieldState | null {
+  return useShieldOverview().data?.state ?? null;
 }

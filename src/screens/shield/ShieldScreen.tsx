@@ -1,6 +1,46 @@
 import type { ReactElement } from 'react';
+import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useShieldActivity } from '../../hooks/shield/useShieldActivity';
+import { useShieldOverview } from '../../hooks/shield/useShieldOverview';
+import { AppsSection } from './AppsSection';
+import { IncidentNotice } from './IncidentNotice';
+import { RecentWarningsSection } from './RecentWarningsSection';
+import { SetupSection } from './SetupSection';
+import { StatusCard } from './StatusCard';
+import { TrustedSitesSection } from './TrustedSitesSection';
+import { UnavailableContent } from './UnavailableContent';
+
+const HEADER = { title: 'Shield', subtitle: 'Warns you about risky links in notifications.' };
 
 export function ShieldScreen(): ReactElement {
-  return <ScrollScreen title="Shield">{null}</ScrollScreen>;
+  const overviewQuery = useShieldOverview();
+  const activityQuery = useShieldActivity();
+  const overview = overviewQuery.data;
+
+  // The state and its toggle still show if the activity cannot be read.
+  if (!overview || activityQuery.isPending) {
+    return (
+      <ScrollScreen {...HEADER}>
+        <QueryFallback query={overviewQuery} />
+      </ScrollScreen>
+    );
+  }
+  if (overview.state === 'unavailable') {
+    return (
+      <ScrollScreen {...HEADER} hasOverlap>
+        <UnavailableContent />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen {...HEADER} hasOverlap>
+      <StatusCard overview={overview} activity={activityQuery.data} />
+      <IncidentNotice incidents={overview.incidents} />
+      <RecentWarningsSection warnings={activityQuery.data?.recentWarnings ?? []} />
+      <SetupSection overview={overview} />
+      <AppsSection />
+      <TrustedSitesSection />
+    </ScrollScreen>
+  );
 }

@@ -17,6 +17,8 @@ import type { ServiceContext } from '../ServiceContext';
 import { getAppLabel } from './getAppLabel';
 
 const RECENT_WARNING_COUNT = 3;
+/** Listing the installed apps is slow, and the screens ask again after every database write. */
+const INSTALLED_APPS_CACHE_MS = 60_000;
 
 export interface RecentWarning extends StoredWarning {
   appLabel: string | null;
@@ -35,6 +37,8 @@ export interface WatchedApp extends InstalledApp, LinkCounts {
 
 /** What the Shield screens show of the shield's work. */
 export class ShieldActivityService {
+  private installedAppsCache: { apps: InstalledApp[]; expiresAt: number } | null = null;
+
   constructor(private readonly context: ServiceContext) {}
 
   async getActivity(): Promise<ShieldActivity> {
@@ -55,15 +59,16 @@ export class ShieldActivityService {
   }
 
   /**
-   * `installedApps` and every other app that sent a link this week or is ignored, since a system service has
+   * The installed apps, and every other app that sent a link this week or is ignored, since a system service has
    * no launcher icon. The apps with the most links come first, then the rest by name.
    */
-  async listWatchedApps(installedApps: InstalledApp[]): Promise<WatchedApp[]> {
+  async listWatchedApps(): Promise<WatchedApp[]> {
     const { database, clock, appDirectory } = this.context;
     const { rows, config } = await database.read(async (session) => ({
       rows: await listDailyCounts(session, getFirstDayOfWeek(clock.now())),
       config: await getShieldConfig(session),
     }));
+    const installedApps = await this.listInstalledApps();
     const labels = new Map(installedApps.map(({ packageName, label }) => [packageName, label]));
     for (const packageName of [...rows.map(({ sourceApp }) => sourceApp), ...config.ignoredApps]) {
       if (!labels.has(packageName)) labels.set(packageName, await getAppLabel(appDirectory, packageName));
@@ -80,5 +85,14 @@ export class ShieldActivityService {
         (first, second) =>
           second.checkedCount - first.checkedCount || collator.compare(first.label, second.label),
       );
+  }
+
+  private async listInstalledApps(): Promise<InstalledApp[]> {
+    const now = this.context.clock.now();
+    if (!this.installedAppsCache || now > this.installedAppsCache.expiresAt) {
+      const apps = await this.context.appDirectory.listApps();
+      this.installedAppsCache = { apps, expiresAt: now + INSTALLED_APPS_CACHE_MS };
+    }
+    return this.installedAppsCache.apps;
   }
 }

@@ -143,6 +143,19 @@ export class ShieldService {
     });
   }
 
+  /** Switches the shield on first, so that it starts as soon as the user grants access. */
+  async requestAccess(): Promise<void> {
+    await this.setEnabled(true);
+    await this.context.notificationSource.openAccessSettings();
+  }
+
+  /** Opens the system settings if Android will not show its permission prompt again. */
+  async requestAlertPermission(): Promise<void> {
+    const { alertPresenter, systemActions } = this.context;
+    if ((await alertPresenter.getPermission()) === 'blocked') await systemActions.openAppSettings();
+    else await alertPresenter.requestPermission();
+  }
+
   dismissIncidents(): Promise<void> {
     return this.store.updateStatus(NO_INCIDENTS);
   }

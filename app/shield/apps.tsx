@@ -1,0 +1,1 @@
+export { ShieldAppsScreen as default } from '../../src/screens/shieldApps/ShieldAppsScreen';

@@ -1,0 +1,1 @@
+export { ShieldSetupScreen as default } from '../../src/screens/shieldSetup/ShieldSetupScreen';

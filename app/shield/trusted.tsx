@@ -1,0 +1,1 @@
+export { TrustedSitesScreen as default } from '../../src/screens/shieldTrustedSites/TrustedSitesScreen';

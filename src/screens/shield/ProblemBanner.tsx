@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import type { ShieldState } from '../../core/model/shield';
+import { useShieldActions, type ShieldActions } from '../../hooks/shield/useShieldActions';
+import { spacing } from '../../theme';
+import { RestrictedSettingsHelp } from './RestrictedSettingsHelp';
+import { SHIELD_STATE_STYLES } from './shieldStateStyles';
+
+interface Problem {
+  title: string;
+  message: string;
+  actionLabel: string;
+  actionName: keyof Pick<ShieldActions, 'requestAccess' | 'openAccessSettings' | 'requestAlertPermission'>;
+}
+
+const PROBLEMS: Partial<Record<ShieldState, Problem>> = {
+  needsAccess: {
+    title: 'One step left',
+    message: 'Allow notification access for Pretap in Android’s settings. Your messages are never kept.',
+    actionLabel: 'Grant access',
+    actionName: 'requestAccess',
+  },
+  accessRevoked: {
+    title: 'Notification access was removed',
+    message: 'It was switched off in Android’s settings, so the shield turned itself off.',
+    actionLabel: 'Grant access',
+    actionName: 'requestAccess',
+  },
+  disconnected: {
+    title: 'Android disconnected the shield',
+    message: 'Pretap is trying to reconnect. If this stays, switch its notification access off and on again.',
+    actionLabel: 'Open access settings',
+    actionName: 'openAccessSettings',
+  },
+  alertsBlocked: {
+    title: 'Pretap’s notifications are off',
+    message: 'Risky links are listed here and in History, but you won’t hear about them in time.',
+    actionLabel: 'Allow warnings',
+    actionName: 'requestAlertPermission',
+  },
+};
+
+/** Says why the shield is not working, and offers the one action that fixes it. */
+export function ProblemBanner({ state }: { state: ShieldState }): ReactElement | null {
+  const actions = useShieldActions();
+  const problem = PROBLEMS[state];
+  if (!problem) return null;
+  return (
+    <View style={styles.banner}>
+      <Notice
+        tone={SHIELD_STATE_STYLES[state].tone}
+        icon="alert-circle"
+        title={problem.title}
+        message={problem.message}
+      />
+      <View>
+        <Button label={problem.actionLabel} onPress={actions[problem.actionName]} />
+        {state === 'needsAccess' && <RestrictedSettingsHelp style={styles.help} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: spacing.md },
+  help: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+});
