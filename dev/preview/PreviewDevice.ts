@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { normalizeUrl } from '../../src/core/url/normalizeUrl';
+import type { AlertPermission } from '../../src/platform/AlertPresenter';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import { deviceSystemActions } from '../../src/platform/device/deviceSystemActions';
 import { openDeviceDatabase } from '../../src/platform/device/openDeviceDatabase';
@@ -10,6 +11,7 @@ import { createFramePageInspector } from '../standIns/createFramePageInspector';
 import { createProxyClient } from '../standIns/createProxyClient';
 import { createStandIns } from '../standIns/createStandIns';
 import { FakeClock } from '../standIns/FakeClock';
+import { loadSampleData } from './loadSampleData';
 import { persistPermissions } from './persistPermissions';
 
 export interface PreviewOptions {
@@ -55,9 +57,30 @@ export class PreviewDevice {
     });
   }
 
+  /** Grants both permissions and enables the shield, as the guided setup does. */
+  async turnShieldOn(): Promise<void> {
+    this.standIns.notificationSource.hasAccess = true;
+    this.standIns.alertPresenter.permission = 'granted';
+    await this.services.shield.setEnabled(true);
+  }
+
+  loadSampleData(): Promise<void> {
+    return loadSampleData(this);
+  }
+
   /** Changes the system setting, then returns to the app. */
   setNotificationAccess(hasAccess: boolean): void {
     this.standIns.notificationSource.hasAccess = hasAccess;
+    this.resumeApp();
+  }
+
+  setAlertPermission(permission: AlertPermission): void {
+    this.standIns.alertPresenter.permission = permission;
+    this.resumeApp();
+  }
+
+  setListenerConnected(isConnected: boolean): void {
+    this.standIns.notificationSource.isConnected = isConnected;
     this.resumeApp();
   }
 
@@ -80,8 +103,7 @@ export class PreviewDevice {
         shareText: async (text) => window.alert(`The share sheet would get:\n\n${text}`),
         openAppSettings: async () => {
           const isAllowed = window.confirm('Android settings: allow Pretap to show notifications?');
-          this.standIns.alertPresenter.permission = isAllowed ? 'granted' : 'blocked';
-          this.resumeApp();
+          this.setAlertPermission(isAllowed ? 'granted' : 'blocked');
         },
         playHaptic: () => undefined,
       },

@@ -91,4 +91,4 @@ export const test = previewTest.extend({
 });
 
 export { expect };
-export { navigateTo } from '../browser/support/previewTest';
+export { navigateTo, scanFromHome } from '../browser/support/previewTest';

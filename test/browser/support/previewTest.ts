@@ -47,3 +47,9 @@ export { expect };
 export function navigateTo(page, path) {
   return page.evaluate((href) => window.previewDevice.router.navigate(href), path);
 }
+
+/** Scans `text` from Home. `buttonName` is "Static scan" or "Full scan". */
+export async function scanFromHome(page, text, buttonName = 'Static scan') {
+  await page.getByLabel('Link or message').fill(text);
+  await page.getByRole('button', { name: buttonName, exact: true }).click();
+}
