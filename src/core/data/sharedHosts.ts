@@ -1,19 +1,54 @@
 import type { ParsedUrl } from '../url/ParsedUrl';
+import { createLazyValue } from './createLazyValue';
+import { removeWwwLabel } from './removeWwwLabel';
+import { hasRestrictedSuffix } from './topLevelDomains';
+import { listParentDomains } from '../url/hosts';
 
-const SHARED_HOSTNAMES = [
-  'sites.google.com',
-  'docs.google.com',
-  'drive.google.com',
-  'storage.googleapis.com',
-  'ipfs.io',
-];
+export interface Hosting {
+  /**
+   * `customerSite`: one customer's subdomain, such as `shop.pages.dev`.
+   * `pageHost`: serves anyone's own pages by path, such as `sites.google.com`.
+   * `documentHost`: shows anyone's files or posts inside the provider's pages, such as `docs.google.com`.
+   */
+  kind: 'customerSite' | 'pageHost' | 'documentHost';
+  /** The part of the hostname that belongs to the provider. */
+  providerDomain: string;
+}
+
+type ListName = 'hostingDomains' | 'pageHosts' | 'documentHosts';
+
+const getHostLists = createLazyValue((): Record<ListName, Set<string>> => {
+  const lists: Record<ListName, string[]> = require('../../../assets/data/sharedHosts.json');
+  return {
+    hostingDomains: new Set(lists.hostingDomains),
+    pageHosts: new Set(lists.pageHosts),
+    documentHosts: new Set(lists.documentHosts),
+  };
+});
+
+/** `hostingDomains` adds the providers that the private section of the Public Suffix List lacks. */
+export function findHosting(url: ParsedUrl): Hosting | undefined {
+  const { hostingDomains, pageHosts, documentHosts } = getHostLists();
+  const hostname = removeWwwLabel(url.hostname);
+  if (pageHosts.has(hostname)) return { kind: 'pageHost', providerDomain: hostname };
+  if (documentHosts.has(hostname) || hostingDomains.has(hostname)) {
+    return { kind: 'documentHost', providerDomain: hostname };
+  }
+  if (url.isPrivateSuffix && !hasRestrictedSuffix(hostname)) {
+    const kind = hostname === url.publicSuffix ? 'pageHost' : 'customerSite';
+    return { kind, providerDomain: url.publicSuffix };
+  }
+  const providerDomain = listParentDomains(hostname).find((domain) => hostingDomains.has(domain));
+  return providerDomain ? { kind: 'customerSite', providerDomain } : undefined;
+}
 
 /** True if this exact hostname serves many unrelated people's pages, or is a hosting provider's suffix. */
 export function isSharedHost(url: ParsedUrl): boolean {
-  return SHARED_HOSTNAMES.includes(url.hostname) || (url.isPrivateSuffix && url.registrableDomain === null);
+  const hosting = findHosting(url);
+  return hosting !== undefined && hosting.kind !== 'customerSite';
 }
 
 /** True for a shared host, and for one customer's subdomain of a hosting provider. */
 export function isUserContentHost(url: ParsedUrl): boolean {
-  return url.isPrivateSuffix || isSharedHost(url);
+  return findHosting(url) !== undefined;
 }

@@ -1,8 +1,15 @@
+import { removeWwwLabel } from './removeWwwLabel';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { createLazyValue } from './createLazyValue';
 
-const getShorteners = createLazyValue(() => new Set<string>(require('../../../assets/data/shorteners.json')));
+const getShorteners = createLazyValue(
+  () =>
+    new Set<string>([
+      ...require('../../../assets/data/shorteners.json'),
+      ...require('../../../assets/data/generated/shorteners.json'),
+    ]),
+);
 
 export function isShortener(url: ParsedUrl): boolean {
-  return getShorteners().has(url.hostname.replace(/^www\./, ''));
+  return getShorteners().has(removeWwwLabel(url.hostname));
 }

@@ -1,0 +1,22 @@
+import { createLazyValue } from './createLazyValue';
+
+interface Keywords {
+  /** Words that make a site's name look like an account page: `login`, `verify`. */
+  credential: Set<string>;
+  /** The credential words, and words that matter only beside a brand: `support`, `parcel`. */
+  all: Set<string>;
+  /** The credential words that are worth noting in a path. */
+  path: Set<string>;
+}
+
+export const getKeywords = createLazyValue((): Keywords => {
+  const lists: Record<
+    'credential' | 'context' | 'path',
+    string[]
+  > = require('../../../assets/data/keywords.json');
+  return {
+    credential: new Set(lists.credential),
+    all: new Set([...lists.credential, ...lists.context]),
+    path: new Set(lists.path),
+  };
+});

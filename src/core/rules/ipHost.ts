@@ -1,0 +1,16 @@
+import type { StaticRule } from './StaticRule';
+
+export const ipHostRule: StaticRule = {
+  id: 'ip-host',
+  category: 'structure',
+  severity: 'medium',
+  evaluateUrl({ url }) {
+    if (!url.isIp) return undefined;
+    return {
+      title: 'Numbers instead of a name',
+      detail: `This link goes to the bare IP address ${url.hostname}. Real companies use a name.`,
+      reason: 'This link goes to a bare IP address.',
+      minimumVerdict: 'suspicious',
+    };
+  },
+};
