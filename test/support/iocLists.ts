@@ -2,6 +2,20 @@ import { iocEntries } from '../../src/database/schema/ioc';
 import { historyEvents } from '../../src/database/schema/history';
 import type { TestDevice } from './TestDevice';
 
+/** 10 lines: 2 comments, 6 entries, 1 duplicate and 1 invalid regex. */
+export const CHECK_7_FILE = [
+  '# Parcel campaign',
+  'parcel-redelivery.test',
+  'hxxps://track[.]post-office.example/pay?id=7',
+  '203.0.113.7',
+  '# Seen later',
+  '198.51.100.0/24',
+  '/customs-fee-\\d+/',
+  'my-parcel.example',
+  'PARCEL-redelivery.test',
+  '/invoice(/',
+].join('\n');
+
 /** A plain list of `count` distinct domains. */
 export function createDomainLines(count: number, prefix: string = 'host'): string {
   return Array.from({ length: count }, (_, index) => `${prefix}-${index}.test\n`).join('');

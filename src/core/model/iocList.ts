@@ -1,11 +1,4 @@
-import type { FeedFormat, FeedStatus, Indicator, IocListSource, IocType } from './ioc';
-
-export const IOC_TYPE_LABELS: Record<IocType, string> = {
-  domain: 'Domain',
-  url: 'URL',
-  ip: 'IP',
-  regex: 'Regex',
-};
+import type { FeedFormat, FeedStatus, Indicator, IocListSource } from './ioc';
 
 export interface IocList {
   id: string;

@@ -83,7 +83,7 @@ export class FeedService {
   }
 
   /** A new URL or format clears the ETag and ends a refresh in progress. The entries stay until the next refresh. */
-  async editFeed(feedId: string, input: FeedInput): Promise<{ isSourceChanged: boolean }> {
+  async editFeed(feedId: string, input: FeedInput): Promise<void> {
     const { url, name, format } = parseInput(feedSchema, input);
     return this.context.database.write(async (session) => {
       const current = await getFeed(session, feedId);
@@ -107,7 +107,6 @@ export class FeedService {
         summary: `Edited the feed “${name}”`,
         at: this.context.clock.now(),
       });
-      return { isSourceChanged };
     });
   }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_NOTE_LENGTH } from '../../core/ioc/limits';
 import { parseIndicator } from '../../core/ioc/parseIndicator';
 import { IOC_TYPES } from '../../core/model/ioc';
+import type { IocEntry } from '../../core/model/iocList';
 import { UserFacingError } from '../UserFacingError';
 
 // Each input's rules are declared once here, for the forms and for the services.
@@ -13,6 +14,8 @@ export const listNameSchema = z
   .trim()
   .min(1, 'Give the list a name.')
   .max(MAX_LIST_NAME_LENGTH, `Use at most ${MAX_LIST_NAME_LENGTH} characters.`);
+
+export const listFormSchema = z.object({ name: listNameSchema });
 
 export const iocEntrySchema = z
   .object({
@@ -31,6 +34,12 @@ export const iocEntrySchema = z
   });
 
 export type IocEntryInput = z.input<typeof iocEntrySchema>;
+
+/** The input that parses back to `entry`. A regex such as `/login/` needs delimiters to keep its own slashes. */
+export function convertToEntryInput({ type, value, note }: IocEntry): IocEntryInput {
+  const needsDelimiters = type === 'regex' && value.startsWith('/');
+  return { type, value: needsDelimiters ? `/${value}/` : value, note: note ?? '' };
+}
 
 /** Throws the first broken rule as a `UserFacingError`. */
 export function parseInput<Schema extends z.ZodType>(

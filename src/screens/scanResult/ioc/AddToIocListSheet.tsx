@@ -1,10 +1,160 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { RadioRow } from '../../../components/RadioRow';
+import { Section } from '../../../components/Section';
+import type { IocList } from '../../../core/model/iocList';
 import type { ParsedUrl } from '../../../core/url/ParsedUrl';
+import { useSaveEntry } from '../../../hooks/ioc/useIocEntries';
+import { useCreateList, useIocLists } from '../../../hooks/ioc/useIocLists';
+import { useSystemActions } from '../../../hooks/useSystemActions';
+import { showToast } from '../../../store/toastStore';
+import { BroadEntryDialog } from '../../iocCommon/BroadEntryDialog';
+import { ErrorNotice } from '../../iocCommon/ErrorNotice';
+import { FormSheet } from '../../iocCommon/FormSheet';
+import { FormTextField } from '../../iocCommon/FormTextField';
+import { describeList, SOURCE_STYLES, TYPE_STYLES } from '../../iocCommon/iocStyles';
+import { useListNameForm } from '../../iocCommon/useListNameForm';
+import { getDefaultChoice, listIndicatorChoices } from './listIndicatorChoices';
 
-export function AddToIocListSheet(_props: {
+interface AddToIocListSheetProps {
   url: ParsedUrl;
   isVisible: boolean;
   onClose(): void;
-}): ReactElement | null {
-  return null;
+}
+
+const NEW_LIST_ID = 'new';
+
+export function AddToIocListSheet({ isVisible, ...formProps }: AddToIocListSheetProps): ReactElement | null {
+  return isVisible ? <AddToIocListForm {...formProps} /> : null;
+}
+
+function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisible'>): ReactElement {
+  const systemActions = useSystemActions();
+  const listsQuery = useIocLists();
+  const creation = useCreateList();
+  const saving = useSaveEntry();
+  const { control, handleSubmit, formState } = useListNameForm('My list');
+  const [choices] = useState(() => listIndicatorChoices(url));
+  const [choice, setChoice] = useState(() => getDefaultChoice(choices));
+  const [chosenListId, setChosenListId] = useState<string | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const lists = (listsQuery.data ?? []).filter(({ source }) => source !== 'feed');
+  const selectedListId =
+    chosenListId ?? lists.find(({ source, enabled }) => source === 'manual' && enabled)?.id;
+  const selectedList = lists.find(({ id }) => id === selectedListId);
+
+  const handleAdded = (list: IocList): void => {
+    systemActions.playHaptic('success');
+    showToast({
+      message: list.enabled
+        ? `Added to “${list.name}”. New scans will flag it.`
+        : `Added to “${list.name}”, which is off.`,
+      action: { label: 'View', onPress: () => router.push(`/lists/${list.id}`) },
+    });
+    onClose();
+  };
+  const add = (): void => {
+    setIsConfirming(false);
+    if (!choice) return;
+    const input = { ...choice.indicator, note: '' };
+    if (selectedList) {
+      saving.mutate(
+        { listId: selectedList.id, input, editedEntry: null },
+        { onSuccess: () => handleAdded(selectedList) },
+      );
+    } else {
+      void handleSubmit(({ name }) =>
+        creation.mutate({ name, firstEntry: input }, { onSuccess: handleAdded }),
+      )();
+    }
+  };
+
+  return (
+    <FormSheet
+      title="Add to IOC list"
+      subtitle="Links on your lists of known threats are always marked Malicious."
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
+      <Section title="What to flag">
+        <RowCard>
+          {choices.map((option) => (
+            <RadioRow
+              key={option.label}
+              icon={TYPE_STYLES[option.indicator.type].icon}
+              title={option.label}
+              subtitle={
+                <AppText
+                  variant="mono"
+                  color="secondaryText"
+                  numberOfLines={option.indicator.type === 'url' ? 2 : undefined}
+                >
+                  {option.indicator.value}
+                </AppText>
+              }
+              isSelected={option === choice}
+              onSelect={() => setChoice(option)}
+            />
+          ))}
+        </RowCard>
+        {!choice && (
+          <Notice tone="suspicious" icon="warning" message="This link can’t be used as an entry." />
+        )}
+      </Section>
+      {!listsQuery.data && <QueryFallback query={listsQuery} />}
+      {lists.length > 0 && (
+        <Section title="List">
+          <RowCard>
+            {lists.map((list) => (
+              <RadioRow
+                key={list.id}
+                icon={SOURCE_STYLES[list.source].icon}
+                tone={list.enabled ? 'primary' : 'neutral'}
+                title={list.name}
+                subtitle={list.enabled ? describeList(list) : `${describeList(list)} · Off`}
+                isSelected={list === selectedList}
+                onSelect={() => setChosenListId(list.id)}
+              />
+            ))}
+            <RadioRow
+              icon="add"
+              title="New list"
+              isSelected={!selectedList}
+              onSelect={() => setChosenListId(NEW_LIST_ID)}
+            />
+          </RowCard>
+        </Section>
+      )}
+      {listsQuery.data && !selectedList && (
+        <FormTextField
+          control={control}
+          name="name"
+          label="New list’s name"
+          enterKeyHint="done"
+          selectTextOnFocus
+        />
+      )}
+      <ErrorNotice error={selectedList ? saving.error : creation.error} />
+      <Button
+        label="Add to list"
+        isDisabled={!choice || !listsQuery.data}
+        isLoading={saving.isPending || creation.isPending}
+        onPress={choice?.warning ? () => setIsConfirming(true) : add}
+      />
+      {isConfirming && choice?.warning && (
+        <BroadEntryDialog
+          warning={choice.warning}
+          confirmLabel="Add anyway"
+          onConfirm={add}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </FormSheet>
+  );
 }

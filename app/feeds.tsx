@@ -1,0 +1,1 @@
+export { FeedSourcesScreen as default } from '../src/screens/feedSources/FeedSourcesScreen';

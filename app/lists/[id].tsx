@@ -1,0 +1,1 @@
+export { IocEditorScreen as default } from '../../src/screens/iocEditor/IocEditorScreen';

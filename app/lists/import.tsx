@@ -1,0 +1,1 @@
+export { IocImportScreen as default } from '../../src/screens/iocImport/IocImportScreen';

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { describeError } from '../../services/UserFacingError';
+
+/** A failed save, shown inside its sheet or dialog, which would cover a toast. */
+export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {
+  return error && <Notice tone="malicious" icon="alert-circle" message={describeError(error)} />;
+}

@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { TextField } from '../../components/TextField';
+
+interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to one field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

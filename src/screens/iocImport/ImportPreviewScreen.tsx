@@ -1,0 +1,111 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { useImportFile } from '../../hooks/ioc/useIocImport';
+import { useSystemActions } from '../../hooks/useSystemActions';
+import type { ImportPreview } from '../../services/ioc/IocImportService';
+import { MAX_LIST_NAME_LENGTH } from '../../services/ioc/iocInputs';
+import { showToast } from '../../store/toastStore';
+import { ErrorNotice } from '../iocCommon/ErrorNotice';
+import { FormTextField } from '../iocCommon/FormTextField';
+import { LabelledProgress } from '../iocCommon/LabelledProgress';
+import { useListNameForm } from '../iocCommon/useListNameForm';
+import { ChooseFileButton } from './ChooseFileButton';
+import { ImportCounts } from './ImportCounts';
+import { SampleSection, SkipSection, WarningNotice } from './previewSections';
+
+export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): ReactElement {
+  const navigation = useNavigation();
+  const systemActions = useSystemActions();
+  const { control, handleSubmit, formState } = useListNameForm(
+    preview.fileName.slice(0, MAX_LIST_NAME_LENGTH),
+  );
+  const { mutation, fraction, cancel } = useImportFile(preview);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const importedList = mutation.data;
+  const hasEntries = preview.entries.length > 0;
+
+  usePreventRemove(!importedList && (formState.isDirty || mutation.isPending), ({ data }) =>
+    setBlockedAction(data.action),
+  );
+  // In an effect, so that the guard above is already off.
+  useEffect(() => {
+    if (!importedList) return;
+    systemActions.playHaptic('success');
+    showToast({ message: `Imported ${formatEntryCount(importedList.entryCount)}` });
+    router.replace(`/lists/${importedList.id}`);
+  }, [importedList, systemActions]);
+
+  const renderFooter = (): ReactElement => {
+    if (!hasEntries) return <ChooseFileButton label="Choose another file" />;
+    if (mutation.isPending || importedList) {
+      return (
+        <>
+          <LabelledProgress label="Saving entries" fraction={fraction} />
+          <Button label="Cancel" variant="neutral" onPress={cancel} />
+        </>
+      );
+    }
+    return (
+      <>
+        <ErrorNotice error={mutation.error} />
+        <Button
+          label={`Import ${formatEntryCount(preview.entries.length)}`}
+          icon="download"
+          onPress={handleSubmit(({ name }) => mutation.mutate(name))}
+        />
+      </>
+    );
+  };
+
+  return (
+    <ScrollScreen
+      title="Import file"
+      subtitle={preview.fileName}
+      hasBackButton
+      hasOverlap
+      footer={renderFooter()}
+    >
+      <Card isRaised>
+        <ImportCounts preview={preview} />
+        {hasEntries ? (
+          <FormTextField
+            control={control}
+            name="name"
+            label="List name"
+            enterKeyHint="done"
+            readOnly={mutation.isPending}
+          />
+        ) : (
+          <Notice
+            tone="suspicious"
+            icon="alert-circle"
+            title="Nothing to import"
+            message="This file has no domain, URL, IP address or regex that Pretap can use."
+          />
+        )}
+      </Card>
+      {preview.warningCount > 0 && <WarningNotice preview={preview} />}
+      {hasEntries && <SampleSection preview={preview} />}
+      {preview.skippedCount > 0 && <SkipSection preview={preview} />}
+      {blockedAction && (
+        <ConfirmDialog
+          isVisible
+          icon="document-text"
+          title="Leave without importing?"
+          message="The new list and its name won’t be saved."
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
