@@ -3,6 +3,8 @@ import type { Finding } from '../model/finding';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import type { ResponseHeaders } from './checkHeaders';
 
+/** Shared with the static rule that reads the file name, so that one download scores once. */
+const EXECUTABLE_RULE_ID = 'executable-download';
 const APK_PATTERN = /android\.package-archive|\.(apk|xapk|apks|apkm)$/m;
 const PROGRAM_PATTERN =
   /x-msdownload|x-msdos-program|portable-executable|x-apple-aspen-config|\.(exe|msi|msix|scr|bat|cmd|ps1|vbs|hta|lnk|jar|dmg|pkg|ipa|mobileconfig)$/m;
@@ -43,7 +45,7 @@ export function createDownloadFinding(headers: ResponseHeaders, url: ParsedUrl):
   if (APK_PATTERN.test(description)) {
     return {
       category: 'page',
-      ruleId: 'apk-download',
+      ruleId: EXECUTABLE_RULE_ID,
       severity: isEstablished ? 'medium' : 'high',
       minimumVerdict: 'suspicious',
       title: 'Downloads an Android app',
@@ -55,7 +57,7 @@ export function createDownloadFinding(headers: ResponseHeaders, url: ParsedUrl):
   if (PROGRAM_PATTERN.test(description)) {
     return {
       category: 'page',
-      ruleId: 'program-download',
+      ruleId: EXECUTABLE_RULE_ID,
       severity: isEstablished ? 'low' : 'high',
       title: 'Downloads a program',
       detail:

@@ -33,6 +33,6 @@ export function isSingleUseUrl(url: ParsedUrl): boolean {
 function isOpaqueToken(text: string): boolean {
   if (text.length < MIN_OPAQUE_LENGTH) return false;
   if (/^[\da-f-]+$/i.test(text)) return true;
-  const wordPattern = /^([A-Z]?[a-z]{0,18}|[A-Z]{1,6}|\d{1,10}|[a-z]{1,8}\d{1,4}|\d{1,4}[a-z]{1,3})$/;
+  const wordPattern = /^([a-z]?[A-Z]?[a-z]{0,18}|[A-Z]{1,6}|\d{1,10}|[a-z]{1,8}\d{1,4}|\d{1,4}[a-z]{1,3})$/;
   return !text.split(/[-_]/).every((part) => wordPattern.test(part));
 }

@@ -1,13 +1,18 @@
 import { TimeSlicer } from '../../core/async/TimeSlicer';
 import type { PageObservations } from '../../core/page/PageObservations';
 import { isOriginOnly } from '../../core/page/ResourceSet';
+import { getScriptSources } from '../../core/page/sandbox/getScriptSources';
 import { evaluateForms } from '../../core/page/signs/evaluateForms';
 import { OBFUSCATED_SCRIPT_FINDING, PARTIAL_ANALYSIS_FINDING } from '../../core/page/signs/pageFindings';
 import { summarizeTrackers } from '../../core/page/summarizeTrackers';
 import { evaluateRedirectTarget } from '../../core/response/hopFindings';
-import { createUnfollowedScriptRedirectFinding } from '../../core/response/redirectFindings';
+import {
+  createPrivateNetworkFinding,
+  createUnfollowedScriptRedirectFinding,
+  createUnsupportedTargetFinding,
+} from '../../core/response/redirectFindings';
 import { escapeInvisibleCharacters } from '../../core/url/displayUrl';
-import { isSameSite } from '../../core/url/hosts';
+import { isPrivateHost, isSameSite } from '../../core/url/hosts';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
 import { parseUrl } from '../../core/url/parseUrl';
 import type { PageInspector } from '../../platform/PageInspector';
@@ -17,8 +22,6 @@ import type { IocMatcher, IocTarget } from '../ioc/IocMatcher';
 import { resolveClientRedirect, type FetchedPage } from './readPage';
 import type { VisitLog } from './VisitLog';
 
-/** A page that is still busy after this long will not settle. */
-const MAX_SANDBOX_DURATION_MS = 8000;
 /** Left to the scan after the sandbox, so that its partial observations arrive before the deadline. */
 const SANDBOX_RESERVE_MS = 300;
 const MAX_SCRIPT_REDIRECT_COUNT = 5;
@@ -45,10 +48,7 @@ export class PageAnalyzer {
   async runScripts(pageInspector: PageInspector, deadline: Deadline): Promise<RedirectTarget | null> {
     const { page, log } = this;
     const { signal } = deadline;
-    const timeoutMs = Math.min(
-      MAX_SANDBOX_DURATION_MS,
-      Math.floor(deadline.getRemainingMs()) - SANDBOX_RESERVE_MS,
-    );
+    const timeoutMs = Math.floor(deadline.getRemainingMs()) - SANDBOX_RESERVE_MS;
     log.report.scriptExecution = 'failed';
     if (timeoutMs <= 0 || signal.aborted) return null;
     const request = { url: page.url.href, html: page.html, timeoutMs, signal };
@@ -57,15 +57,21 @@ export class PageAnalyzer {
 
     const { observations } = inspection;
     for (const { kind, url } of observations.resources) page.resources.addResource(kind, url);
-    for (const { kind, url } of page.resources.listResources()) {
-      // The sandbox loads the scripts of the page's own site, and nothing else.
-      if (kind === 'script' && isSameSite(url, page.url)) log.addContactedHost(url.hostname);
-    }
+    this.recordScriptHosts();
     await this.evaluateContent({ ...observations, title: observations.title || page.title });
     const redirectTarget = await this.evaluateScriptRedirects(observations.scriptRedirectUrls);
     if (inspection.status !== 'completed') return null;
     log.report.scriptExecution = 'executed';
     return redirectTarget;
+  }
+
+  private recordScriptHosts(): void {
+    const { page, log } = this;
+    const allowedPrefixes = getScriptSources(page.url, page.html);
+    for (const { kind, url } of page.resources.listResources()) {
+      const isLoaded = kind === 'script' && allowedPrefixes.some((prefix) => url.href.startsWith(prefix));
+      if (isLoaded && isSameSite(url, page.url)) log.addContactedHost(url.hostname);
+    }
   }
 
   private async evaluateContent(
@@ -89,30 +95,25 @@ export class PageAnalyzer {
     await this.matchIocs(targets);
   }
 
+  /** Judges every reported target, and returns the one to follow: the first web URL that is known in full. */
   private async evaluateScriptRedirects(reportedUrls: string[]): Promise<RedirectTarget | null> {
     const { page, log } = this;
-    let followableTarget: RedirectTarget | null = null;
+    const completeTargets: RedirectTarget[] = [];
     for (const reportedUrl of reportedUrls.slice(0, MAX_SCRIPT_REDIRECT_COUNT)) {
-      const url = parseUrl(reportedUrl);
-      const location = url && isOriginOnly(url) ? this.findLiteralOnHost(url) : reportedUrl;
-      followableTarget ??= resolveClientRedirect(location, page.baseUrl, page.url);
-      if (!url || url.hostname === page.url.hostname) continue;
-      const judgedUrl = parseUrl(location ?? '') ?? url;
-      log.addFindings(evaluateRedirectTarget(judgedUrl, false));
-      if (location === null) {
-        log.addFindings([createUnfollowedScriptRedirectFinding(url)]);
+      const target = resolveClientRedirect(reportedUrl, page.baseUrl, page.url);
+      if (!target) continue;
+      const { url, location } = target;
+      if (!url) {
+        log.addFindings([createUnsupportedTargetFinding(location)]);
+        continue;
       }
-      await this.matchIocs([{ url: judgedUrl, location: 'redirect' }]);
+      if (!isOriginOnly(url)) completeTargets.push(target);
+      else if (!isSameSite(url, page.url)) log.addFindings([createUnfollowedScriptRedirectFinding(url)]);
+      if (isPrivateHost(url) && !isPrivateHost(page.url)) log.addFindings([createPrivateNetworkFinding(url)]);
+      log.addFindings(evaluateRedirectTarget(url, false));
+      await this.matchIocs([{ url, location: 'redirect' }]);
     }
-    return followableTarget;
-  }
-
-  /** The sandbox may learn only a blocked redirect's origin. The page's source often has the rest. */
-  private findLiteralOnHost({ hostname }: ParsedUrl): string | null {
-    const { navigationLiterals, baseUrl } = this.page;
-    const urls = navigationLiterals.map((literal) => parseUrl(literal, baseUrl));
-    const hrefs = new Set(urls.flatMap((url) => (url?.hostname === hostname ? [url.href] : [])));
-    return hrefs.size === 1 ? ([...hrefs][0] ?? null) : null;
+    return completeTargets[0] ?? null;
   }
 
   private async matchIocs(targets: IocTarget[]): Promise<void> {

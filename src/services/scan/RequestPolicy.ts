@@ -72,8 +72,9 @@ export class RequestPolicy {
   private async isPrivateTarget(url: ParsedUrl): Promise<boolean> {
     if (isPrivateHost(url)) return true;
     if (url.isIp) return false;
-    const addresses = await rejectOnAbort(this.resolveHost(url.hostname), this.signal).catch(() => []);
-    if (addresses.every((address) => SINKHOLE_ADDRESSES.includes(address))) {
+    // The list is empty where the platform has no resolver, which leaves the check by name.
+    const addresses = await rejectOnAbort(this.resolveHost(url.hostname), this.signal).catch(() => null);
+    if (!addresses || addresses.some((address) => SINKHOLE_ADDRESSES.includes(address))) {
       throw new RequestError(`Unable to resolve host "${url.hostname}"`);
     }
     return addresses.some(isPrivateAddress);

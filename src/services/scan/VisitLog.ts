@@ -79,9 +79,11 @@ export class VisitLog {
   }
 }
 
-function getFindingKey({ ruleId, evidence }: Finding): string {
+function getFindingKey({ category, ruleId, evidence }: Finding): string {
   const match = evidence?.iocMatch;
-  return match ? `${match.listId} ${match.entryType} ${match.entryValue}` : ruleId;
+  if (match) return `${match.listId} ${match.entryType} ${match.entryValue}`;
+  // What the visit saw on the page never replaces what a static rule said about the link.
+  return category === 'page' ? `page ${ruleId}` : ruleId;
 }
 
 function getRank({ severity, minimumVerdict }: Finding): number {

@@ -5,10 +5,9 @@ import type { FormField, PageForm, PageObservations, ResourceKind } from '../Pag
 import { ResourceSet } from '../ResourceSet';
 import {
   findLoadedScriptUrls,
-  findNavigationLiterals,
+  findRedirectStubLocation,
   isExecutableScriptType,
   isObfuscatedScript,
-  isRedirectStub,
   MAX_SCRIPT_SAMPLE_LENGTH,
 } from './inlineScripts';
 import { parseAttributes, parseText, type Attributes } from './parseFragment';
@@ -17,7 +16,6 @@ import type { Tag } from './scanTags';
 export const MAX_TAGS_PER_NAME = 2500;
 const MAX_FORM_COUNT = 100;
 const MAX_IDENTITY_TEXT_COUNT = 20;
-const MAX_NAVIGATION_LITERAL_COUNT = 20;
 const MAX_TEXT_SOURCE_LENGTH = 1000;
 const MAX_TEXT_LENGTH = 200;
 const IGNORED_INPUT_TYPES = ['hidden', 'submit', 'button', 'reset', 'image', 'checkbox', 'radio'];
@@ -29,8 +27,6 @@ export interface ParsedPage extends Pick<PageObservations, 'title' | 'identityTe
   baseUrl: string;
   /** The unresolved target of a meta refresh or of a script that does nothing but redirect. */
   redirectLocation: string | null;
-  /** Unresolved URLs that inline scripts may navigate to. */
-  navigationLiterals: string[];
   hasObfuscatedScript: boolean;
   /** True if the page has more tags of one kind than are read. */
   hasSkippedTags: boolean;
@@ -56,7 +52,6 @@ export class PageCollector {
       resources: new ResourceSet(),
       baseUrl: url.href,
       redirectLocation: null,
-      navigationLiterals: [],
       hasObfuscatedScript: false,
       hasSkippedTags: false,
     };
@@ -129,13 +124,7 @@ export class PageCollector {
     const { page } = this;
     for (const url of findLoadedScriptUrls(code)) this.addResource('script', url);
     page.hasObfuscatedScript ||= isObfuscatedScript(code);
-    const [firstLiteral, ...otherLiterals] = findNavigationLiterals(code);
-    if (firstLiteral === undefined || this.isInNoscript) return;
-    if (isRedirectStub(code)) page.redirectLocation ??= firstLiteral;
-    page.navigationLiterals = [...page.navigationLiterals, firstLiteral, ...otherLiterals].slice(
-      0,
-      MAX_NAVIGATION_LITERAL_COUNT,
-    );
+    if (!this.isInNoscript) page.redirectLocation ??= findRedirectStubLocation(code);
   }
 
   private addImage({ src = '', alt = '', id = '', class: className = '' }: Attributes): void {

@@ -5,7 +5,7 @@ const MAX_REDIRECT_STUB_LENGTH = 5000;
 const URL_LITERAL_PATTERN = /(src\s*=\s*)?["'`]((?:https?:)?\/\/[^\s"'`\\]{4,2000})/g;
 const SCRIPT_PATH_PATTERN = /\.js(?:[?#/]|$)|\/hotjar-/;
 const NAVIGATION_PATTERN =
-  /\blocation(?:(?:\.href)?\s*=\s*|\.(?:replace|assign)\(\s*)(["'])([^"'\n]{1,4000})\1(?!\s*\+)/g;
+  /\blocation(?:(?:\.href)?\s*=\s*|\.(?:replace|assign)\(\s*)(["'])([^"'\n]{1,4000})\1(?!\s*\+)/;
 const CONTROL_FLOW_PATTERN = /[{?]|&&|\|\||=>|\b(?:if|setTimeout)\b|^\s*\/[/*]/m;
 
 /** Each describes something that minifiers never produce. */
@@ -36,20 +36,11 @@ export function findLoadedScriptUrls(code: string): string[] {
     .map(([, , url = '']) => url);
 }
 
-/** The string literals that `code` assigns to `location`, whether or not that statement would run. */
-export function findNavigationLiterals(code: string): string[] {
-  if (!code.includes('location')) return [];
-  return [...code.matchAll(NAVIGATION_PATTERN)].map(([, , literal = '']) =>
-    literal.replace(/\\u0026/g, '&').replace(/\\\//g, '/'),
-  );
-}
-
-/** True for a script that navigates unconditionally, as the pages of t.co and of many scam kits do. */
-export function isRedirectStub(code: string): boolean {
-  return (
-    code.length <= MAX_REDIRECT_STUB_LENGTH &&
-    !CONTROL_FLOW_PATTERN.test(code.replace(NAVIGATION_PATTERN, ''))
-  );
+/** The target of a script that navigates unconditionally, as the pages of t.co and of many scam kits do. */
+export function findRedirectStubLocation(code: string): string | null {
+  const match = code.length <= MAX_REDIRECT_STUB_LENGTH ? NAVIGATION_PATTERN.exec(code) : null;
+  if (!match?.[2] || CONTROL_FLOW_PATTERN.test(code.replace(match[0], ''))) return null;
+  return match[2].replace(/\\u0026/g, '&').replace(/\\\//g, '/');
 }
 
 export function isObfuscatedScript(code: string): boolean {
