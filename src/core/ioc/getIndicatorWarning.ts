@@ -3,16 +3,15 @@ import { isPopularDomain } from '../data/popularDomains';
 import { isSharedHost, isUserContentHost } from '../data/sharedHosts';
 import { isShortener } from '../data/shorteners';
 import type { Indicator } from '../model/ioc';
-import { parseUrl } from '../url/parseUrl';
 import { compileIndicatorRegex } from './compileIndicatorRegex';
 import { getIndicatorKey } from './getIndicatorKey';
+import { getHomePageUrl } from './values/getHomePageUrl';
 
 /** A range with a shorter prefix is larger than a whole provider's network. */
 const MIN_PREFIX_LENGTHS = { ipv4: 9, ipv6: 20 };
 
 function getDomainWarning(domain: string): string | null {
-  const url = parseUrl(`https://${domain}/`);
-  if (!url) return null;
+  const url = getHomePageUrl(domain);
   if (isShortener(url)) return `This would flag every short link from ${domain}.`;
   if (isSharedHost(url)) return `This would flag every page that anyone hosts on ${domain}.`;
   const { registrableDomain, subdomain } = url;

@@ -22,6 +22,7 @@ describe('without a type', () => {
     ['<https://bad.test/a>', 'url', 'https://bad.test/a'],
     ['https://bad.test/a b.exe', 'url', 'https://bad.test/a%20b.exe'],
     ['203.0.113.9:8080/bin.sh', 'url', 'https://203.0.113.9:8080/bin.sh'],
+    ['https://bad.test/kit/*', 'url', 'https://bad.test/kit/*'],
     ['203.0[.]113[.]9', 'ip', '203.0.113.9'],
     ['203.0.113.9:443', 'ip', '203.0.113.9'],
     ['203.000.113.010', 'ip', '203.0.113.10'],

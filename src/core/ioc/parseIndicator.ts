@@ -9,10 +9,10 @@ import {
   hasFileExtension,
 } from './values/describeUnsupportedValue';
 import type { IndicatorResult } from './values/IndicatorResult';
-import { parseDomain } from './values/parseDomain';
+import { parseCanonicalDomain, parseDomain } from './values/parseDomain';
 import { parseIp } from './values/parseIp';
 import { isSlashDelimited, parseRegex } from './values/parseRegex';
-import { parseUrlValue } from './values/parseUrlValue';
+import { parseCanonicalUrl, parseUrlValue } from './values/parseUrlValue';
 
 export type { IndicatorResult };
 
@@ -21,6 +21,10 @@ const REGEX_METACHARACTER_PATTERN = /[\\^$*+?()[\]{}|]/;
 /** `https://bad\.test/.*` is a valid URL with the host `bad`, but nobody means that. */
 const REGEX_IDIOM_PATTERN = /\\[.dw]|\/\.[*+]/;
 const URL_PUNCTUATION_PATTERN = /[/?#]/;
+
+function rejectLongValue(): IndicatorResult {
+  return { reason: `A value can’t be longer than ${formatNumber(MAX_VALUE_LENGTH)} characters.` };
+}
 
 const LITERAL_TYPES = {
   domain: { parseValue: parseDomain, reason: 'This isn’t a domain like bad.example.' },
@@ -36,25 +40,25 @@ function unwrapValue(text: string): string {
   return removeInvisibleCharacters(text).trim().replace(QUOTED_PATTERN, '$1').trim();
 }
 
-function parseBareLiteral(value: string): IndicatorResult | null {
-  if (value.length > MAX_VALUE_LENGTH) {
-    return { reason: `A value can’t be longer than ${formatNumber(MAX_VALUE_LENGTH)} characters.` };
-  }
-  const result = parseDomain(value);
-  if (result) {
-    return 'indicator' in result && hasFileExtension(result.indicator.value)
-      ? { reason: FILE_NAME_REASON }
-      : result;
-  }
-  return (
-    parseIp(value) ??
-    (URL_PUNCTUATION_PATTERN.test(value) && !REGEX_IDIOM_PATTERN.test(value) ? parseUrlValue(value) : null)
-  );
+function rejectFileName(result: IndicatorResult | null): IndicatorResult | null {
+  const isFileName = result !== null && 'indicator' in result && hasFileExtension(result.indicator.value);
+  return isFileName ? { reason: FILE_NAME_REASON } : result;
+}
+
+/** The fast path of `parseLiteralIndicator`, for a domain or a URL that needs no cleaning. Otherwise null. */
+export function parseCanonicalIndicator(text: string): IndicatorResult | null {
+  if (text.length > MAX_VALUE_LENGTH) return null;
+  return rejectFileName(parseCanonicalDomain(text)) ?? parseCanonicalUrl(text);
 }
 
 /** Parses a domain, an IP address or a URL. Null if `text` has none of those shapes. */
 export function parseLiteralIndicator(text: string): IndicatorResult | null {
-  return parseBareLiteral(refangText(unwrapValue(text)));
+  if (text.length > MAX_VALUE_LENGTH) return rejectLongValue();
+  const canonicalResult = parseCanonicalIndicator(text);
+  if (canonicalResult) return canonicalResult;
+  const value = refangText(unwrapValue(text));
+  const canBeUrl = URL_PUNCTUATION_PATTERN.test(value) && !REGEX_IDIOM_PATTERN.test(value);
+  return parseIp(value) ?? rejectFileName(parseDomain(value)) ?? (canBeUrl ? parseUrlValue(value) : null);
 }
 
 function inferIndicator(text: string): IndicatorResult {
@@ -79,6 +83,10 @@ export function parseIndicator(text: string, type?: IocType): IndicatorResult {
   if (type === undefined) return inferIndicator(text);
   if (type === 'regex') return parseRegex(text.trim());
   const { parseValue, reason } = LITERAL_TYPES[type];
-  if (text.length > MAX_VALUE_LENGTH) return inferIndicator(text);
+  if (text.length > MAX_VALUE_LENGTH) return rejectLongValue();
+  const canonicalResult = parseCanonicalIndicator(text);
+  if (canonicalResult && 'indicator' in canonicalResult && canonicalResult.indicator.type === type) {
+    return canonicalResult;
+  }
   return parseValue(refangText(unwrapValue(text))) ?? { reason };
 }

@@ -7,7 +7,7 @@ import { DELIMITERS, isIndicatorCell, SAMPLE_LINE_COUNT, splitCsvLine, type Tabl
 import { getDeclaredType } from './declaredTypes';
 import type { FieldLayout } from './fieldLayout';
 import { findCsvHeader } from './findCsvHeader';
-import { parseHostsLine } from './readPlainList';
+import { parseHostsLine } from './parseHostsLine';
 
 const SAMPLE_ROW_COUNT = 20;
 const MAX_COLUMN_COUNT = 100;

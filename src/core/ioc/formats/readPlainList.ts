@@ -1,31 +1,44 @@
-import { isPrivateAddress } from '../../url/hosts';
 import type { IocFileBuilder } from '../file/IocFileBuilder';
 import type { ParseSlicer } from '../file/ParseSlicer';
-import { parseIndicator, parseLiteralIndicator } from '../parseIndicator';
+import { parseCanonicalIndicator, parseIndicator, parseLiteralIndicator } from '../parseIndicator';
 import type { IndicatorResult } from '../values/IndicatorResult';
 import { hasWebScheme } from '../values/parseUrlValue';
 import { ADBLOCK_HEADER_PATTERN, isAdblockRule, parseAdblockRule } from './adblock';
 import { isCommentLine, splitComment } from './comments';
 import { isValueFieldName } from './fieldLayout';
+import { parseHostsLine } from './parseHostsLine';
 
-const HOSTS_LINE_PATTERN = /^([\d.]+|[\da-f]*:[\w:%]*)\s+(\S.*)$/i;
-const HOSTS_BOILERPLATE_PATTERN = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
+/** Captures the name in the usual line of a hosts file or an Adblock list. */
+const BLOCKLIST_LINE_PATTERN =
+  /^(?:(?:0\.0\.0\.0|127\.0\.0\.1)[ \t]+(?!localhost)([\w.-]+)|\|\|([\w.-]+)\^)$/;
 const LIST_MARKER_PATTERN = /^(?:[-*•]|\d+[.)])\s+/;
 const VALUE_SEPARATOR_PATTERN = /[\s,;]+/;
 const NOTE_SEPARATOR_PATTERN = /\s(?:[-–—]|\/\/)\s|[,;\t]/;
-const TRAILING_SEPARATOR_PATTERN = /[,;]$/;
 const WHITESPACE_PATTERN = /\s/;
+const UNCLEAR_URL_REASON =
+  'It isn’t clear where this URL ends. Write a space as %20, or put “#” before a note.';
 
-/** The names in `0.0.0.0 a.test b.test`. Null unless the address is one that blocklists send names to. */
-export function parseHostsLine(line: string): string[] | null {
-  const [, address, names] = HOSTS_LINE_PATTERN.exec(line) ?? [];
-  if (address === undefined || names === undefined) return null;
-  const isSinkAddress = address === '0.0.0.0' || address === '127.0.0.1' || isPrivateAddress(address);
-  return isSinkAddress && !NOTE_SEPARATOR_PATTERN.test(` ${names.slice(0, 3)}`) ? names.split(/\s+/) : null;
+/** A URL can end in a comma, but one at the end of a line is the list's punctuation. */
+function hasTrailingSeparator(line: string): boolean {
+  return line.endsWith(',') || line.endsWith(';');
 }
 
-/** Reads `a.test, b.test`. False unless every part has the shape of an indicator. */
-function addValueSequence(line: string, note: string | null, builder: IocFileBuilder): boolean {
+/** The fast path, for the shapes that make up large lists. Null for any other line. */
+function parseUsualLine(line: string): IndicatorResult | null {
+  const result = parseCanonicalIndicator(line);
+  if (result) return hasTrailingSeparator(line) ? null : result;
+  const match = BLOCKLIST_LINE_PATTERN.exec(line);
+  return match && parseCanonicalIndicator(match[1] ?? match[2] ?? '');
+}
+
+/** Reads `a.test` and `a.test, b.test`. False unless every part has the shape of an indicator. */
+function addValues(line: string, note: string | null, builder: IocFileBuilder): boolean {
+  const isOneWord = !WHITESPACE_PATTERN.test(line) && !hasTrailingSeparator(line);
+  const lineResult = isOneWord ? parseLiteralIndicator(line) : null;
+  if (lineResult) {
+    builder.addResult(lineResult, line, note);
+    return true;
+  }
   const parts: [string, IndicatorResult][] = [];
   for (const text of line.split(VALUE_SEPARATOR_PATTERN).filter(Boolean)) {
     const result = parseLiteralIndicator(text);
@@ -46,36 +59,19 @@ function addValueWithNote(line: string, builder: IocFileBuilder): boolean {
   return result !== null;
 }
 
-/** Reads a line that is not simply one domain, URL or IP address. */
-function addCompoundLine(line: string, isAdblockList: boolean, builder: IocFileBuilder): void {
+function addLine(line: string, isAdblockList: boolean, builder: IocFileBuilder): void {
   const { content, comment } = splitComment(line);
   const text = content.replace(LIST_MARKER_PATTERN, '');
-  const hostsNames = parseHostsLine(text);
-  if (hostsNames) {
-    for (const name of hostsNames) {
-      if (!HOSTS_BOILERPLATE_PATTERN.test(name))
-        builder.addResult(parseIndicator(name, 'domain'), name, comment);
-    }
+  const hostnames = parseHostsLine(text);
+  if (hostnames) {
+    for (const hostname of hostnames)
+      builder.addResult(parseIndicator(hostname, 'domain'), hostname, comment);
     return;
   }
   if (isAdblockList || isAdblockRule(text)) return builder.addResult(parseAdblockRule(text), text, comment);
-
-  const result = WHITESPACE_PATTERN.test(text) ? null : parseSingleValue(text);
-  if (result) return builder.addResult(result, text, comment);
-  if (isValueFieldName(text) || addValueSequence(text, comment, builder) || addValueWithNote(text, builder))
-    return;
-  if (hasWebScheme(text) && WHITESPACE_PATTERN.test(text)) {
-    return builder.addSkip(
-      text,
-      'It isn’t clear where this URL ends. Write a space as %20, or put “#” before a note.',
-    );
-  }
+  if (addValues(text, comment, builder) || addValueWithNote(text, builder) || isValueFieldName(text)) return;
+  if (hasWebScheme(text) && WHITESPACE_PATTERN.test(text)) return builder.addSkip(text, UNCLEAR_URL_REASON);
   builder.addResult(parseIndicator(text), text, comment);
-}
-
-/** A URL can end in a comma, but one at the end of a line is the list's punctuation. */
-function parseSingleValue(text: string): IndicatorResult | null {
-  return TRAILING_SEPARATOR_PATTERN.test(text) ? null : parseLiteralIndicator(text);
 }
 
 /** Reads plain lists, hosts files and Adblock lists from `lines[startIndex]` on. One file can mix them. */
@@ -89,11 +85,10 @@ export async function readPlainList(
   for (let index = startIndex; index < lines.length; index += 1) {
     if (slicer.isYieldDue()) await slicer.yieldNow(index / lines.length);
     const line = (lines[index] ?? '').trim();
-    if (line === '' || isCommentLine(line)) continue;
     builder.lineNumber = index + 1;
-    const result = WHITESPACE_PATTERN.test(line) || isAdblockRule(line) ? null : parseSingleValue(line);
+    const result = parseUsualLine(line);
     if (result) builder.addResult(result, line, null);
     else if (ADBLOCK_HEADER_PATTERN.test(line)) isAdblockList = true;
-    else addCompoundLine(line, isAdblockList, builder);
+    else if (line !== '' && !isCommentLine(line)) addLine(line, isAdblockList, builder);
   }
 }

@@ -1,6 +1,6 @@
-import { getPublicSuffix } from 'tldts';
 import { isAscii } from '../../url/characters';
 import { parseUrl } from '../../url/parseUrl';
+import { getHomePageUrl } from './getHomePageUrl';
 import type { IndicatorResult } from './IndicatorResult';
 
 const MAX_DOMAIN_LENGTH = 253;
@@ -9,10 +9,8 @@ const CANONICAL_DOMAIN_PATTERN = /^(?:[a-z0-9_-]{1,63}\.)+[a-z][a-z0-9-]{1,62}$/
 /** Captures the name in `*.name`, `.name`, `name.` and `name:port`. */
 const DECORATED_DOMAIN_PATTERN = /^(?:\*?\.)?([^\s/\\?#@:%]+?)\.?(?::\d{1,5})?$/;
 const TOP_LEVEL_DOMAIN_PATTERN = /^\*?\.[a-z]{2,63}$/i;
-const ICANN_SUFFIX_OPTIONS = { extractHostname: false, detectIp: false, mixedInputs: false };
 
 function getCanonicalDomain(text: string): string | null {
-  if (CANONICAL_DOMAIN_PATTERN.test(text)) return text;
   const name = DECORATED_DOMAIN_PATTERN.exec(text)?.[1];
   if (!name) return null;
   const domain = isAscii(name) ? name.toLowerCase() : parseUrl(`https://${name}`)?.hostname;
@@ -23,15 +21,23 @@ function rejectSuffix(suffix: string): IndicatorResult {
   return { reason: `This would match every site that ends in .${suffix}. Name one site.` };
 }
 
-/** `*.Bad.Test.` gives `bad.test`. Null if `text` does not have the shape of a domain. */
-export function parseDomain(text: string): IndicatorResult | null {
-  const domain = getCanonicalDomain(text);
-  if (domain === null) {
-    return TOP_LEVEL_DOMAIN_PATTERN.test(text) ? rejectSuffix(text.slice(text.indexOf('.') + 1)) : null;
-  }
+function validateDomain(domain: string): IndicatorResult {
   if (domain.length > MAX_DOMAIN_LENGTH) {
     return { reason: `A domain can’t be longer than ${MAX_DOMAIN_LENGTH} characters.` };
   }
-  if (getPublicSuffix(domain, ICANN_SUFFIX_OPTIONS) === domain) return rejectSuffix(domain);
+  const { registrableDomain, isPrivateSuffix } = getHomePageUrl(domain);
+  if (registrableDomain === null && !isPrivateSuffix) return rejectSuffix(domain);
   return { indicator: { type: 'domain', value: domain } };
+}
+
+/** Null unless `text` is a domain in canonical form, as nearly every line of a large list is. */
+export function parseCanonicalDomain(text: string): IndicatorResult | null {
+  return CANONICAL_DOMAIN_PATTERN.test(text) ? validateDomain(text) : null;
+}
+
+/** `*.Bad.Test.` gives `bad.test`. Null if `text` does not have the shape of a domain. */
+export function parseDomain(text: string): IndicatorResult | null {
+  const domain = getCanonicalDomain(text);
+  if (domain !== null) return validateDomain(domain);
+  return TOP_LEVEL_DOMAIN_PATTERN.test(text) ? rejectSuffix(text.slice(text.indexOf('.') + 1)) : null;
 }

@@ -2,7 +2,8 @@ import ipaddr from 'ipaddr.js';
 import type { IndicatorResult } from './IndicatorResult';
 
 const OCTET = '(?:25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
-const CANONICAL_IPV4_PATTERN = new RegExp(`^(?:${OCTET}\\.){3}${OCTET}$`);
+export const CANONICAL_IPV4_SOURCE = `(?:${OCTET}\\.){3}${OCTET}`;
+const CANONICAL_IPV4_PATTERN = new RegExp(`^${CANONICAL_IPV4_SOURCE}$`);
 // Both capture the address and the prefix length, and drop a port.
 const IPV4_PATTERN = /^(\d{1,3}(?:\.\d{1,3}){3})(?::\d{1,5}|\/(\d{1,3}))?$/;
 const IPV6_PATTERN = /^\[?([\da-f]*:[\da-f]*:[\da-f:.]*)(?:\](?::\d{1,5})?)?(?:\/(\d{1,3}))?$/i;
