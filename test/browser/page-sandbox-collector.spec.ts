@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import {
   ADD_TRACKER,
   createProbeScript,
-  PAGE_ORIGIN,
   PAGE_URL,
   SIGN_IN_FORM,
   test,
@@ -119,13 +118,20 @@ test.describe('the collector reports', () => {
   const target = `${THIRD_PARTY}/landing?id=1`;
   const computedTarget = `atob('${btoa(target)}')`;
   const redirects = [
-    ['a literal location', `location.href = '${target}'`, target],
-    ['a relative location', `location.replace('/login')`, `${PAGE_ORIGIN}/login`],
-    ['a delayed location', `setTimeout(() => location.assign('${target}'), 1500)`, target],
-    ['a computed location, by origin', `location = ${computedTarget}`, `${THIRD_PARTY}/`],
+    ['location, by origin', `location.href = '${target}'`, `${THIRD_PARTY}/`],
+    [
+      'a delayed location, by origin',
+      `setTimeout(() => location.assign('${target}'), 1500)`,
+      `${THIRD_PARTY}/`,
+    ],
     ['a location with another scheme', `location = 'intent://scan/#Intent;end'`, 'intent://scan/#Intent;end'],
     ['the top window’s location', `top.location = ${computedTarget}`, target],
-    ['window.open', `open(${computedTarget})`, target],
+    ['window.open', `open(${computedTarget}, '_self')`, target],
+    [
+      'a form',
+      `Object.assign(document.createElement('form'), { action: ${computedTarget} }).submit()`,
+      target,
+    ],
     [
       'a detached link',
       `Object.assign(document.createElement('a'), { href: ${computedTarget} }).click()`,
@@ -148,6 +154,16 @@ test.describe('the collector reports', () => {
       expect([status, observations.scriptRedirectUrls]).toEqual(['completed', [expectedUrl]]);
     });
   }
+
+  test('no redirect for a popup', async ({ inspectPage }) => {
+    const { observations } = await inspectPage(createProbeScript(`open('${target}')`));
+    expect(observations).toMatchObject({ title: 'ran', scriptRedirectUrls: [] });
+  });
+
+  test('what a page added just before it redirected', async ({ inspectPage }) => {
+    const { observations } = await inspectPage(`<script>${ADD_TRACKER} location = '${target}'</script>`);
+    expect(observations.resources).toEqual([TRACKER]);
+  });
 
   test('no redirect for a link whose click the page cancels', async ({ inspectPage }) => {
     const { observations } = await inspectPage(

@@ -47,6 +47,12 @@ test.describe('an inspection ends', () => {
     expect(observations.resources).toHaveLength(SANDBOX_LIMITS.maxResourcesPerKind);
   });
 
+  test('with the last tracker of a 2 MB page', async ({ inspectPage }) => {
+    const article = '<p>A paragraph of <a href="/next">ordinary</a> length.</p>'.repeat(35_000);
+    const { observations } = await inspectPage(`${article}<script>${ADD_TRACKER}</script>`);
+    expect(observations.resources).toEqual([TRACKER]);
+  });
+
   test('with a pixel that follows 1,000 of the page’s own images', async ({ inspectPage }) => {
     const tags = Array.from({ length: 1000 }, (_, index) => `<img src="/${index}.jpg">`);
     const { observations } = await inspectPage(`${tags.join('')}<img src="${THIRD_PARTY}/pixel">`);

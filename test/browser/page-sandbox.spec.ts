@@ -92,7 +92,7 @@ test.describe('a page cannot', () => {
 
   const breakouts = [
     '</script>',
-    '</SCRIPT >',
+    '</plaintext>',
     '"></iframe>',
     "'></iframe>",
     '<!--<script>--></script>',
@@ -101,7 +101,7 @@ test.describe('a page cannot', () => {
   for (const markup of breakouts) {
     test(`break out of the wrapper with ${markup}`, async ({ inspectPage }) => {
       const { observations } = await inspectPage(
-        `${markup}<script>document.title = parent === top ? 'wrapper' : 'frame'</script>`,
+        `${markup}<script>document.title = window === top ? 'wrapper' : 'frame'</script>`,
       );
       expect(observations.title).toBe('frame');
     });

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern. */
 import { createServer as createHttpServer } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { join } from 'node:path';
@@ -67,11 +68,16 @@ export const test = base.extend<TestFixtures, { servers: Servers; harnessScript:
         'MAP * ~NOTFOUND',
         'EXCLUDE 127.0.0.1',
       ];
+      // Otherwise Chromium would itself refuse requests to loopback, whatever the sandbox allows.
+      const addressSpaces = [servers.firstParty, servers.plainFirstParty, servers.thirdParty].map(
+        ({ port }) => `127.0.0.1:${port}=public`,
+      );
       await provide({
         executablePath: chromiumLaunchOptions.executablePath,
         args: [
           '--disable-quic',
           '--ignore-certificate-errors',
+          `--ip-address-space-overrides=${addressSpaces.join(',')}`,
           `--host-resolver-rules=${resolverRules.join(',')}`,
         ],
       });

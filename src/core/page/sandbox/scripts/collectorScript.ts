@@ -9,8 +9,6 @@ export const COLLECTOR_SCRIPT = String.raw`
     'img-src': 'image',
     'connect-src': 'connection',
   };
-  const EXECUTABLE_SCRIPT_SELECTOR =
-    'script[src]:not([nomodule]):is(:not([type]), [type=""], [type=module], [type$=javascript i])';
 
   const pageUrl = document.currentScript.dataset.pageUrl;
   const startTimer = setTimeout.bind(window);
@@ -41,12 +39,17 @@ export const COLLECTOR_SCRIPT = String.raw`
     reportRedirect(/navigate the target frame to '(.+)'/.exec(event.message)?.[1]);
   }
 
+  // A navigation of another window is a popup, which a browser blocks without a tap.
+  function reportNavigation(url, target) {
+    if (/^(?:|_self|_parent|_top)$/i.test(target ?? '')) reportRedirect(url);
+  }
+
   function handleClick(event) {
     const link = event.composedPath().find((node) => node instanceof HTMLAnchorElement);
     if (!link || event.defaultPrevented) return;
     // A blocked navigation would end the page, and would be reported by origin only.
     event.preventDefault();
-    reportRedirect(getAttribute(link, 'href'));
+    reportNavigation(getAttribute(link, 'href'), link.target);
   }
 
   function handleParsed() {
@@ -79,17 +82,17 @@ export const COLLECTOR_SCRIPT = String.raw`
 
   // The sandbox blocks these without an event that names the URL.
   function watchNavigationApis() {
-    window.open = (url) => {
-      reportRedirect(url);
+    window.open = (url, target) => {
+      reportNavigation(url, target || '_blank');
       return null;
     };
     const click = uncurry(HTMLElement.prototype.click);
     HTMLAnchorElement.prototype.click = function () {
       if (this.isConnected) click(this);
-      else reportRedirect(getAttribute(this, 'href'));
+      else reportNavigation(getAttribute(this, 'href'), this.target);
     };
     HTMLFormElement.prototype.submit = function () {
-      reportRedirect(getAttribute(this, 'action'));
+      reportNavigation(getAttribute(this, 'action'), getAttribute(this, 'target'));
     };
   }
 

@@ -5,7 +5,9 @@
 export const DOCUMENT_READER_SCRIPT = String.raw`
   const IDENTITY_SELECTOR =
     'h1, h2, h3, meta[property="og:site_name"], img[alt*=logo i], img[src*=logo i], img[class*=logo i], img[id*=logo i]';
-  const FIELD_SELECTOR = 'input:not([type=hidden i]), select, textarea';
+  const EXECUTABLE_SCRIPT_SELECTOR =
+    'script[src]:not([nomodule]):is(:not([type]), [type=""], [type=module], [type$=javascript i])';
+  const IGNORED_FIELD_TYPES = ['hidden', 'submit', 'button', 'reset', 'image', 'checkbox', 'radio'];
   const FIELD_ATTRIBUTES = ['type', 'name', 'id', 'autocomplete', 'placeholder'];
 
   function readIdentityTexts(root) {
@@ -31,7 +33,8 @@ export const DOCUMENT_READER_SCRIPT = String.raw`
 
   function readForms(roots, pageUrl) {
     const fieldsByForm = new Map();
-    for (const field of roots.flatMap((root) => [...queryAll(root, FIELD_SELECTOR)])) {
+    for (const field of roots.flatMap((root) => [...queryAll(root, 'input, textarea')])) {
+      if (IGNORED_FIELD_TYPES.includes(field.type)) continue;
       const form = findOwnerForm(field);
       if (!fieldsByForm.has(form)) fieldsByForm.set(form, []);
       const fields = fieldsByForm.get(form);
@@ -64,8 +67,8 @@ export const DOCUMENT_READER_SCRIPT = String.raw`
     if (title) reportEvent({ type: 'title', text: title }, { title: LIMITS.maxIdentityTexts });
     for (const root of roots) {
       readIdentityTexts(root);
-      for (const script of queryAll(root, 'script[src]')) reportResource('script', getAttribute(script, 'src'));
-      for (const image of queryAll(root, 'img[src]')) reportResource('image', getAttribute(image, 'src'));
+      for (const script of queryAll(root, EXECUTABLE_SCRIPT_SELECTOR)) reportResource('script', script.src);
+      for (const image of queryAll(root, 'img[src]')) reportResource('image', image.src);
     }
     readForms(roots, pageUrl);
     readRefreshTags();

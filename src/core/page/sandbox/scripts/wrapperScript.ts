@@ -42,23 +42,13 @@ export const WRAPPER_SCRIPT = String.raw`
     ].join('');
   }
 
-  // The browser reveals only the origin of a blocked navigation, and nothing if it is not to a web URL.
-  // The full URL is known if the page's source assigns exactly one matching literal to location.
-  function completeRedirectUrl(blockedUri, page, baseUrl) {
-    const originUrl = /^https?:/.test(blockedUri) ? new URL('/', blockedUri).href : null;
-    const pattern = /\blocation(?:(?:\.href)?\s*=|\.(?:assign|replace)\()\s*(["'])([^"'\\\s]+)\1(?!\s*\+)/g;
-    const urls = new Set();
-    for (const match of page.html.matchAll(pattern)) {
-      try {
-        urls.add(new URL(match[2], baseUrl).href);
-      } catch {
-        // A literal that is no URL cannot be the target.
-      }
-    }
-    const candidates = [...urls].filter((url) =>
-      originUrl ? url.startsWith(originUrl) : !/^(?:https?|about|javascript):/.test(url),
-    );
-    return candidates.length === 1 ? candidates[0] : originUrl;
+  // Of a blocked navigation the browser reveals the origin, or nothing if the scheme is not http or https.
+  // In that case the target is known if the page's source assigns one such literal to location.
+  function findRedirectUrl(blockedUri, html) {
+    if (/^https?:/.test(blockedUri)) return new URL(blockedUri).href;
+    const pattern = /\blocation[.\w]*\s*[=(]\s*["'](?!https?:|about:|javascript:)([a-z][a-z0-9+.-]*:[!#-&(-~]*)/g;
+    const urls = new Set([...html.matchAll(pattern)].map((match) => match[1]));
+    return urls.size === 1 ? [...urls][0] : null;
   }
 
   // The collector runs first, so the frame's first message is the collector's. The page never gets the port.
@@ -90,7 +80,7 @@ export const WRAPPER_SCRIPT = String.raw`
     relayCollectorMessages(frame);
     document.addEventListener('securitypolicyviolation', (event) => {
       if (event.effectiveDirective !== 'frame-src') return;
-      const url = completeRedirectUrl(event.blockedURI, page, baseUrl);
+      const url = findRedirectUrl(event.blockedURI, page.html);
       if (url) sendEvents([{ type: 'redirect', url: url.slice(0, LIMITS.maxUrlLength) }]);
       // A blocked navigation replaces the page, so only messages that are already under way can follow.
       setTimeout(() => sendEvents([{ type: 'done' }]), TIMING.pollIntervalMs);
