@@ -9,7 +9,11 @@ export const SECURITY_HEADERS = {
   'Referrer-Policy': 'no-referrer',
 };
 
-export function respondWith(status: number, headers: OutgoingHttpHeaders, body: string = ''): RouteHandler {
+export function respondWith(
+  status: number,
+  headers: OutgoingHttpHeaders,
+  body: string | Buffer = '',
+): RouteHandler {
   return (_request, response) => void response.writeHead(status, headers).end(body);
 }
 

@@ -3,6 +3,8 @@ import { parseUrl } from '../../core/url/parseUrl';
 import type { HttpResponse } from './HttpResponse';
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+/** Servers refuse longer URLs, and the cost of judging one grows with its length. */
+const MAX_LOCATION_LENGTH = 20_000;
 
 export interface RedirectTarget {
   /** The absolute target, or the text as it was sent if `url` is null. */
@@ -22,6 +24,6 @@ export function getRedirectTarget(
 }
 
 export function resolveRedirectTarget(location: string, baseUrl: string): RedirectTarget {
-  const url = parseUrl(location, baseUrl);
+  const url = parseUrl(location.slice(0, MAX_LOCATION_LENGTH), baseUrl);
   return { location: url?.href ?? location.trim(), url };
 }

@@ -151,7 +151,7 @@ export class Visit {
   private async analyzePage(response: HttpResponse, url: ParsedUrl): Promise<RedirectTarget | null> {
     const { mode, deadline, onProgress } = this.options;
     // expo/fetch buffers an unread body without limit, so reading starts before progress is stored.
-    const [page] = await Promise.all([readPage(response, url), onProgress('readingPage')]);
+    const [page] = await Promise.all([readPage(response, url, deadline.signal), onProgress('readingPage')]);
     const analyzer = new PageAnalyzer(page, this.log, this.dependencies.iocMatcher);
     this.log.report.scriptExecution = mode === 'followUp' ? 'skipped' : 'failed';
     await analyzer.analyzeHtml();
@@ -176,7 +176,7 @@ export class Visit {
 
   private recordUnsupportedTarget(location: string): void {
     this.log.addFindings([createUnsupportedTargetFinding(location)]);
-    this.log.report.restriction = {
+    this.log.report.restriction ??= {
       kind: 'unsupportedScheme',
       explanation: 'The last redirect doesn’t lead to a web page, so Pretap didn’t follow it.',
     };

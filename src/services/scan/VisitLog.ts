@@ -3,7 +3,7 @@ import type { RedirectHop } from '../../core/model/scan';
 import type { VisitReport } from '../../core/model/visitReport';
 import { truncateText } from '../../core/text/truncateText';
 
-export const MAX_STORED_URL_LENGTH = 2000;
+const MAX_STORED_URL_LENGTH = 2000;
 export const MAX_IOC_FINDING_COUNT = 25;
 const MAX_DETAIL_LENGTH = 600;
 const MAX_CONTACTED_HOST_COUNT = 50;

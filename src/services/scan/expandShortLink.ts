@@ -52,7 +52,7 @@ async function requestRedirectUrl(
       throw new RequestError(`HTTP status ${response.status}`);
     const httpRedirect = getRedirectTarget(response, url);
     if (httpRedirect || !isHtmlResponse(response.headers, url)) return httpRedirect?.url ?? null;
-    const { redirectTarget, bodyStatus } = await readPage(response, url);
+    const { redirectTarget, bodyStatus } = await readPage(response, url, signal);
     if (!redirectTarget && bodyStatus === 'cutOff') throw new RequestError('The body was cut off');
     return redirectTarget?.url ?? null;
   } finally {

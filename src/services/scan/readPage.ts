@@ -21,13 +21,19 @@ export interface FetchedPage extends ParsedPage {
 }
 
 /** Reads and parses an HTML response. A body that is cut off or over the limit is parsed as far as it goes. */
-export async function readPage(response: HttpResponse, url: ParsedUrl): Promise<FetchedPage> {
+export async function readPage(
+  response: HttpResponse,
+  url: ParsedUrl,
+  signal: AbortSignal,
+): Promise<FetchedPage> {
   const body = await response.readBody({ maxBytes: MAX_PAGE_BYTES });
   const html = await decodeHtml(body.bytes);
-  const page = await parsePage(html, url);
+  // After an abort the parser still runs one slice, which covers the start of a body that stalled.
+  const page = await parsePage(html, url, () => signal.aborted);
+  const bodyStatus = signal.aborted ? 'cutOff' : body.status;
   const redirectTarget =
     getRefreshTarget(response, url) ?? resolveClientRedirect(page.redirectLocation, page.baseUrl, url);
-  return { ...page, url, html, bodyStatus: body.status, redirectTarget };
+  return { ...page, url, html, bodyStatus, redirectTarget };
 }
 
 export function getRefreshTarget(response: HttpResponse, url: ParsedUrl): RedirectTarget | null {

@@ -129,6 +129,27 @@ describe('static rules on later hops', () => {
     expect((await scanRedirectTo(trackerUrl)).scan).toMatchObject({ verdict: 'safe', score: 0 });
   });
 
+  test('a lookalike destination is named as where the link ends', async () => {
+    const details = await scanRedirectTo('https://paypa1-login.example/landing');
+
+    expect(findFinding(details, 'lookalike')).toMatchObject({
+      category: 'redirect',
+      reason: 'This link ends at an address that pretends to be PayPal.',
+    });
+  });
+
+  test('a hand-off to the site’s own sign-in page stays Safe', async () => {
+    device.server.setRoute(
+      '/oauth/authorize',
+      respondWithPage('<title>Sign in</title><input type="password">'),
+    );
+    const query = `client_id=shop&state=${'k3Zp'.repeat(40)}&redirect_uri=https%3A%2F%2Fsite.example%2Fcallback`;
+
+    expect(
+      (await scanRedirectTo(`https://accounts.site.example/oauth/authorize?${query}`)).scan.verdict,
+    ).toBe('safe');
+  });
+
   test('a hop on an IOC list makes the link Malicious', async () => {
     await device.services.iocLists.createList('Mine', { type: 'domain', value: 'links.example', note: '' });
 

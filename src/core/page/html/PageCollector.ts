@@ -13,8 +13,9 @@ import {
 import { parseAttributes, parseText, type Attributes } from './parseFragment';
 import type { Tag } from './scanTags';
 
-export const MAX_TAGS_PER_NAME = 2500;
+const MAX_TAGS_PER_NAME = 2500;
 const MAX_FORM_COUNT = 100;
+const MAX_ACTION_LENGTH = 500;
 const MAX_IDENTITY_TEXT_COUNT = 20;
 const MAX_TEXT_SOURCE_LENGTH = 1000;
 const MAX_TEXT_LENGTH = 200;
@@ -28,7 +29,7 @@ export interface ParsedPage extends Pick<PageObservations, 'title' | 'identityTe
   /** The unresolved target of a meta refresh or of a script that does nothing but redirect. */
   redirectLocation: string | null;
   hasObfuscatedScript: boolean;
-  /** True if the page has more tags of one kind than are read. */
+  /** True if the page has more tags of one kind than are read, or parsing was stopped. */
   hasSkippedTags: boolean;
 }
 
@@ -111,8 +112,9 @@ export class PageCollector {
       case 'meta':
         return this.addMeta(attributes);
       case 'base':
-        if (this.page.baseUrl !== this.url.href) return;
-        this.page.baseUrl = parseUrl(attributes.href ?? '', this.url.href)?.href ?? this.url.href;
+        // Only the first base element with an href counts.
+        if (!attributes.href || this.countTag('base[href]') > 1) return;
+        this.page.baseUrl = parseUrl(attributes.href, this.url.href)?.href ?? this.url.href;
     }
   }
 
@@ -133,10 +135,15 @@ export class PageCollector {
     if (alt && /logo/i.test(`${alt} ${id} ${className} ${src}`)) this.addIdentityText(alt);
   }
 
-  private addForm({ action }: Attributes): void {
+  private addForm(attributes: Attributes): void {
     // Browsers ignore a form inside a form.
-    if (this.openForm || this.page.forms.length > MAX_FORM_COUNT) return;
-    const actionUrl = action ? (parseUrl(action, this.page.baseUrl)?.href ?? action.trim()) : this.url.href;
+    if (this.openForm) return;
+    if (this.page.forms.length > MAX_FORM_COUNT) {
+      this.page.hasSkippedTags = true;
+      return;
+    }
+    const action = attributes.action?.trim().slice(0, MAX_ACTION_LENGTH);
+    const actionUrl = action ? (parseUrl(action, this.page.baseUrl)?.href ?? action) : this.url.href;
     this.openForm = { actionUrl, fields: [] };
     this.page.forms.push(this.openForm);
   }

@@ -6,7 +6,7 @@ const URL_LITERAL_PATTERN = /(src\s*=\s*)?["'`]((?:https?:)?\/\/[^\s"'`\\]{4,200
 const SCRIPT_PATH_PATTERN = /\.js(?:[?#/]|$)|\/hotjar-/;
 const NAVIGATION_PATTERN =
   /\blocation(?:(?:\.href)?\s*=\s*|\.(?:replace|assign)\(\s*)(["'])([^"'\n]{1,4000})\1(?!\s*\+)/;
-const CONTROL_FLOW_PATTERN = /[{?]|&&|\|\||=>|\b(?:if|setTimeout)\b|^\s*\/[/*]/m;
+const CONTROL_FLOW_PATTERN = /[{?]|&&|\|\||=>|\b(?:if|setTimeout)\b|^[ \t]*\/[/*]/m;
 
 /** Each describes something that minifiers never produce. */
 const OBFUSCATION_CHECKS: ((code: string) => boolean)[] = [
@@ -20,12 +20,12 @@ const OBFUSCATION_CHECKS: ((code: string) => boolean)[] = [
   // Plain letters written as escapes.
   (code) => (code.match(/\\(?:x|u00)(?:[46][1-9a-f]|[57][\da])/gi)?.length ?? 0) >= 300,
   // JSFuck, which spells a program in six punctuation marks.
-  (code) => code.includes('+[]') && /[[\]()!+]{300}/.test(code),
+  (code) => code.includes('+[]') && /(?<![[\]()!+])[[\]()!+]{300}/.test(code),
 ];
 
 /** False for data blocks, such as JSON-LD and templates. */
 export function isExecutableScriptType(type: string = ''): boolean {
-  return /^\s*$|^\s*module\s*$|(?:java|ecma|j)script/i.test(type);
+  return /^$|^module$|(?:java|ecma|j)script/i.test(type.trim());
 }
 
 /** The scripts that a tag-manager or analytics snippet would add, read without running it. */

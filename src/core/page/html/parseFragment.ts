@@ -10,7 +10,8 @@ export function parseAttributes(source: string): Attributes {
   let attributes: Attributes = {};
   const parser = new Parser({ onopentag: (_name, tagAttributes) => (attributes = tagAttributes) });
   // Inline images make tags of a megabyte, and the parser cannot pause inside one.
-  parser.end(source.length > MAX_TAG_LENGTH ? source.replace(LONG_VALUE_PATTERN, '$1$2') : source);
+  const shortSource = source.length > MAX_TAG_LENGTH ? source.replace(LONG_VALUE_PATTERN, '$1$2') : source;
+  parser.end(`${shortSource.slice(0, MAX_TAG_LENGTH)}>`);
   return attributes;
 }
 

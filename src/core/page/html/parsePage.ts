@@ -18,13 +18,19 @@ export async function decodeHtml(bytes: Uint8Array): Promise<string> {
   return chunks.join('');
 }
 
-/** Reads a page without running or loading anything, in slices that keep the UI responsive. */
-export async function parsePage(html: string, url: ParsedUrl): Promise<ParsedPage> {
+/** Reads a page without running or loading anything, in slices. Stops early once `shouldStop` returns true. */
+export async function parsePage(
+  html: string,
+  url: ParsedUrl,
+  shouldStop?: () => boolean,
+): Promise<ParsedPage> {
   const slicer = new TimeSlicer();
   const collector = new PageCollector(html, url);
   for (const tag of scanTags(html)) {
     if (tag) collector.addTag(tag);
-    if (slicer.isYieldDue()) await slicer.yieldNow();
+    if (!slicer.isYieldDue()) continue;
+    await slicer.yieldNow();
+    if (shouldStop?.()) return { ...collector.page, hasSkippedTags: true };
   }
   return collector.page;
 }

@@ -4,9 +4,10 @@ import type { ParsedUrl } from '../../url/ParsedUrl';
 import { parseUrl } from '../../url/parseUrl';
 import type { PageObservations } from '../PageObservations';
 import { classifyForm, type RequestedData } from './classifyForm';
-import { findBrandClaim } from './findBrandClaim';
+import { findBrandClaim, type PageIdentity } from './findBrandClaim';
 import { isEstablishedSite } from './isEstablishedSite';
 
+/** The most sensitive first. */
 const DATA_LABELS: Record<RequestedData, string> = {
   recoveryPhrase: 'wallet’s recovery phrase',
   card: 'card details',
@@ -21,6 +22,16 @@ const PROVIDER_HOST_PATTERN =
 /** Services that forward a form to anyone who signs up. No honest site sends them a password. */
 const COLLECTOR_HOST_PATTERN =
   /(?:^|\.)(?:api\.telegram\.org|discord(?:app)?\.com|(?:docs|script)\.google\.com|formspree\.io|formsubmit\.co|getform\.io|submit-form\.com|web3forms\.com|formcarry\.com|webhook\.site|pipedream\.net)$/;
+
+const RECOVERY_PHRASE_FINDING: Finding = {
+  category: 'page',
+  ruleId: 'recovery-phrase-form',
+  severity: 'high',
+  title: 'Asks for a recovery phrase',
+  detail:
+    'Whoever has a crypto wallet’s recovery phrase can empty the wallet. No real service asks for it on a web page.',
+  reason: 'This page asks for your wallet’s recovery phrase.',
+};
 
 /** Judges what a page's forms ask for, under whose name, and where they send it. */
 export function evaluateForms(
@@ -46,21 +57,7 @@ export function evaluateForms(
   return findings.filter((finding) => finding !== null);
 }
 
-const RECOVERY_PHRASE_FINDING: Finding = {
-  category: 'page',
-  ruleId: 'recovery-phrase-form',
-  severity: 'high',
-  title: 'Asks for a recovery phrase',
-  detail:
-    'Whoever has a crypto wallet’s recovery phrase can empty the wallet. No real service asks for it on a web page.',
-  reason: 'This page asks for your wallet’s recovery phrase.',
-};
-
-function checkBrandClaim(
-  page: Pick<PageObservations, 'title' | 'identityTexts'>,
-  url: ParsedUrl,
-  requestedData: RequestedData,
-): Finding | null {
+function checkBrandClaim(page: PageIdentity, url: ParsedUrl, requestedData: RequestedData): Finding | null {
   const claim = findBrandClaim(page, url);
   if (!claim) return null;
   const isExplicit = claim.strength === 'explicit';

@@ -13,10 +13,13 @@ export const ACTION_WORDS = createWordSet(`
 
 /** Words that add no subject of their own to such a heading. "With" is absent: "Sign in with Google" claims nothing. */
 export const FILLER_WORDS = createWordSet(`
-  a an the to in into on up or and of for your you my our please now here welcome back continue enter use
+  a an the to in into on up or and of for your you my our please now here welcome back continue enter use view manage access
   is has been required page home portal online official logo icon center centre service services customer
   member user client personal business information info details method card email mail webmail web app mobile
-  bank delivery package parcel office 365 com www inc ltd
+  bank delivery package parcel com www inc ltd
   sie sich bei ein ihr ihrem mein willkommen oder vous votre mon se ou bienvenue espace en su tu mi o de
-  na sua no al il tuo bij je uw mijn sie do
+  na sua no al il tuo bij je uw mijn do
 `);
+
+/** "Sign in" and "account" in Japanese, Chinese and Korean, which join them to the name without a space. */
+export const UNSPACED_ACTION_PATTERN = /に?(?:サインイン|ログイン)|アカウント|登录|登入|登錄|로그인/g;
