@@ -28,7 +28,6 @@ export async function readPage(
 ): Promise<FetchedPage> {
   const body = await response.readBody({ maxBytes: MAX_PAGE_BYTES });
   const html = await decodeHtml(body.bytes);
-  // After an abort the parser still runs one slice, which covers the start of a body that stalled.
   const page = await parsePage(html, url, () => signal.aborted);
   const bodyStatus = signal.aborted ? 'cutOff' : body.status;
   const redirectTarget =

@@ -5,6 +5,8 @@ import { scanTags } from './scanTags';
 
 // On the phone TextDecoder is written in JavaScript.
 const DECODE_CHUNK_BYTE_COUNT = 32 * 1024;
+/** Read even after `shouldStop`, so that a page whose body stalled is still judged by its start. */
+const MIN_PARSED_LENGTH = 64 * 1024;
 
 /** Decodes as UTF-8. Markup is ASCII in the legacy encodings too, so only their text is garbled. */
 export async function decodeHtml(bytes: Uint8Array): Promise<string> {
@@ -26,11 +28,11 @@ export async function parsePage(
 ): Promise<ParsedPage> {
   const slicer = new TimeSlicer();
   const collector = new PageCollector(html, url);
-  for (const tag of scanTags(html)) {
+  for (const { tag, index } of scanTags(html)) {
     if (tag) collector.addTag(tag);
     if (!slicer.isYieldDue()) continue;
     await slicer.yieldNow();
-    if (shouldStop?.()) return { ...collector.page, hasSkippedTags: true };
+    if (index > MIN_PARSED_LENGTH && shouldStop?.()) return { ...collector.page, hasSkippedTags: true };
   }
   return collector.page;
 }

@@ -31,8 +31,8 @@ export interface Tag {
   endIndex: number;
 }
 
-/** Yields the tags that the analysis reads, and null after each stretch of other markup, so callers can pause. */
-export function* scanTags(html: string): Generator<Tag | null> {
+/** Yields the tags that the analysis reads, and a null tag after each stretch of other markup, so callers can pause. */
+export function* scanTags(html: string): Generator<{ tag: Tag | null; index: number }> {
   let index = 0;
   while (index < html.length) {
     SKIPPED_MARKUP_PATTERN.lastIndex = index;
@@ -40,7 +40,7 @@ export function* scanTags(html: string): Generator<Tag | null> {
     index = SKIPPED_MARKUP_PATTERN.lastIndex;
     const tag = readTag(html, index);
     if (tag) index = tag.endIndex;
-    yield tag;
+    yield { tag, index };
   }
 }
 
