@@ -12,7 +12,7 @@ export function NumberedSteps({ steps }: { steps: string[] }): ReactElement {
       {steps.map((step, index) => (
         <View key={step} accessible role="listitem" style={styles.step}>
           <View style={styles.number}>
-            <AppText variant="label" color="primary">
+            <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
               {index + 1}
             </AppText>
           </View>

@@ -24,7 +24,7 @@ const PROBLEMS: Partial<Record<ShieldState, Problem>> = {
   },
   accessRevoked: {
     title: 'Notification access was removed',
-    message: 'It was switched off in Android’s settings, so the shield turned itself off.',
+    message: 'Without it Pretap can’t see new links, so the shield turned itself off.',
     actionLabel: 'Grant access',
     actionName: 'requestAccess',
   },
@@ -57,7 +57,15 @@ export function ProblemBanner({ state }: { state: ShieldState }): ReactElement |
       />
       <View>
         <Button label={problem.actionLabel} onPress={actions[problem.actionName]} />
-        {state === 'needsAccess' && <RestrictedSettingsHelp style={styles.help} />}
+        {state === 'needsAccess' && <RestrictedSettingsHelp style={styles.secondaryAction} />}
+        {state === 'accessRevoked' && (
+          <Button
+            label="Leave it off"
+            variant="text"
+            style={styles.secondaryAction}
+            onPress={() => actions.setEnabled(false)}
+          />
+        )}
       </View>
     </View>
   );
@@ -65,5 +73,5 @@ export function ProblemBanner({ state }: { state: ShieldState }): ReactElement |
 
 const styles = StyleSheet.create({
   banner: { gap: spacing.md },
-  help: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+  secondaryAction: { marginTop: spacing.xs, marginBottom: -spacing.sm },
 });

@@ -14,19 +14,23 @@ export function SetupSection({ overview }: { overview: ShieldOverview }): ReactE
   const { config, isAccessGranted, alertPermission } = overview;
   const canPresentAlerts = alertPermission === 'granted';
   return (
-    <Section title="Setup" action={{ label: 'Send a test warning', onPress: actions.sendTestWarning }}>
+    <Section
+      title="Setup"
+      action={{ label: 'Send a test warning', onPress: actions.sendTestWarning }}
+      footnote="After a warning, Pretap follows up by visiting the link’s site for a closer look. That site sees the visit."
+    >
       <RowCard>
         <PermissionRow
           icon="eye"
           title="Notification access"
-          subtitle="Only risky links are kept, never your messages."
+          subtitle="Your messages are never kept."
           isGranted={isAccessGranted}
           onPress={isAccessGranted ? actions.openAccessSettings : () => router.push('/shield/setup')}
         />
         <PermissionRow
           icon="notifications"
           title="Warnings"
-          subtitle="They never show the link or the message."
+          subtitle="They never show the message."
           isGranted={canPresentAlerts}
           onPress={canPresentAlerts ? actions.openAppSettings : actions.requestAlertPermission}
         />

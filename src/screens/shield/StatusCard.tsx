@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Toggle } from '../../components/Toggle';
 import { formatRelativeTime } from '../../core/text/formatTime';
+import { lowercaseInitial } from '../../core/text/lowercaseInitial';
 import { useShieldActions } from '../../hooks/shield/useShieldActions';
 import { useNow } from '../../hooks/useNow';
 import type { ShieldActivity } from '../../services/shield/ShieldActivityService';
@@ -31,9 +32,8 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
   const hasCheckedLinks = activity !== undefined && activity.week.checkedCount > 0;
 
   function setEnabled(enabled: boolean): void {
-    // Setup explains what is read, kept and contacted, so it comes before any first use.
-    const isSetUp = isAccessGranted && lastCheckedAt !== null;
-    if (enabled && !isSetUp) router.push('/shield/setup');
+    // Setup explains what is read, kept and contacted before it asks for access.
+    if (enabled && !isAccessGranted) router.push('/shield/setup');
     else actions.setEnabled(enabled);
   }
 
@@ -47,7 +47,7 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {state === 'on' && lastCheckedAt !== null
-              ? `Last check: ${formatRelativeTime(lastCheckedAt, now)}`
+              ? `Last check ${lowercaseInitial(formatRelativeTime(lastCheckedAt, now))}`
               : subtitle}
           </AppText>
         </View>
@@ -61,7 +61,10 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
           <AppText color="secondaryText">
             Get a warning the moment a risky link arrives, even while Pretap is closed.
           </AppText>
-          <Button label="Set up the shield" onPress={() => router.push('/shield/setup')} />
+          <Button
+            label={isAccessGranted ? 'Turn on the shield' : 'Set up the shield'}
+            onPress={() => setEnabled(true)}
+          />
         </>
       )}
     </Card>

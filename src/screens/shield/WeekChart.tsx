@@ -108,7 +108,7 @@ const useStyles = createStyles((colors) => ({
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
   bar: { width: spacing.xxl, height: CHART_HEIGHT, justifyContent: 'flex-end', gap: SEGMENT_GAP },
   segment: { borderRadius: MIN_SEGMENT_HEIGHT },
-  checkedFill: { backgroundColor: colors.tones.primary.text },
+  checkedFill: { backgroundColor: colors.tones.primary.solid },
   warningFill: { backgroundColor: colors.tones.malicious.text },
   emptySegment: { height: MIN_SEGMENT_HEIGHT, backgroundColor: colors.border },
 }));

@@ -37,7 +37,11 @@ function AppList({ apps }: { apps: WatchedApp[] }): ReactElement {
   const paddingBottom = useScrollEndPadding();
   if (apps.length === 0) {
     return (
-      <EmptyState icon="search" title="No apps found" message="Try another name. New apps are watched too." />
+      <EmptyState
+        icon="search"
+        title="No apps found"
+        message="Check the spelling, or try part of the name."
+      />
     );
   }
   return (

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { useShieldActions } from '../../hooks/shield/useShieldActions';
 import { RestrictedSettingsHelp } from '../shield/RestrictedSettingsHelp';
+import { AccessSettingPreview } from './AccessSettingPreview';
 import { SetupStep } from './SetupStep';
 
 const STEPS = [
@@ -19,7 +20,7 @@ export function AccessStep(): ReactElement {
     <SetupStep
       stepNumber={2}
       title="Let Pretap see notifications"
-      message="That’s how it finds a link before you tap it."
+      message="It’s how links are found in time."
       footer={
         <>
           <Button label="Grant access" onPress={requestAccess} />
@@ -28,12 +29,13 @@ export function AccessStep(): ReactElement {
       }
     >
       <Card>
+        <AccessSettingPreview />
         <NumberedSteps steps={STEPS} />
       </Card>
       <Notice
         icon="lock-closed"
-        title="Android’s warning sounds serious"
-        message="It says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can take the access back at any time."
+        title="Expect a stern warning"
+        message="Android says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can take the access back at any time."
       />
     </SetupStep>
   );

@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { TrustedHost } from '../../core/model/shield';
 import { formatDay } from '../../core/text/formatTime';
+import { lowercaseInitial } from '../../core/text/lowercaseInitial';
 import { parseUrl } from '../../core/url/parseUrl';
 import { useRemoveTrustedHost, useTrustedHosts } from '../../hooks/shield/useTrustedHosts';
 import { useNow } from '../../hooks/useNow';
@@ -41,13 +42,13 @@ function HostList({ hosts }: { hosts: TrustedHost[] }): ReactElement {
           const { host, createdAt } = trustedHost;
           const url = parseUrl(`https://${host}/`);
           // A lookalike's Unicode form cannot be told from the real name, so its ASCII form shows too.
-          const asciiHost = url?.unicodeHostname === host ? '' : `\n${host}`;
+          const asciiHostLine = url?.unicodeHostname === host ? '' : `${host}\n`;
           return (
             <ListRow
               key={host}
               icon="globe"
               title={url ? <HostText url={url} /> : host}
-              subtitle={`Added: ${formatDay(createdAt, now)}${asciiHost}`}
+              subtitle={`${asciiHostLine}Added ${lowercaseInitial(formatDay(createdAt, now))}`}
               control={
                 <IconButton
                   icon="trash-outline"
@@ -59,7 +60,7 @@ function HostList({ hosts }: { hosts: TrustedHost[] }): ReactElement {
           );
         })}
       </RowCard>
-      <Notice message="The shield stays quiet about these exact addresses. It still warns if one is on your lists of known-bad sites, or a link names another risky site to go on to." />
+      <Notice message="The shield stays quiet about these exact addresses. It still warns if one is on your lists of known-bad sites, or if a risky link is tucked inside." />
     </>
   );
 }
