@@ -1,6 +1,23 @@
-import type { ServiceContext } from '../ServiceContext';
-import type { Settings } from '../../core/model/settings';
+import { z } from 'zod';
+import { APPEARANCES, SETTING_RANGES, type Settings } from '../../core/model/settings';
 import { getSettings, updateSettings } from '../../database/settingsRepository';
+import { parseInput } from '../ioc/iocInputs';
+import type { ServiceContext } from '../ServiceContext';
+
+function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+  const message = `Choose a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+const settingsChangesSchema = z
+  .object({
+    timeoutSec: createRangeSchema(SETTING_RANGES.timeoutSec),
+    maxRedirects: createRangeSchema(SETTING_RANGES.maxRedirects),
+    retentionDays: createRangeSchema(SETTING_RANGES.retentionDays),
+    appearance: z.enum(APPEARANCES),
+    hasCompletedOnboarding: z.boolean(),
+  } satisfies Record<keyof Settings, z.ZodType>)
+  .partial();
 
 export class SettingsService {
   constructor(private readonly context: ServiceContext) {}
@@ -9,7 +26,9 @@ export class SettingsService {
     return this.context.database.read(getSettings);
   }
 
-  updateSettings(changes: Partial<Settings>): Promise<void> {
-    return this.context.database.write((session) => updateSettings(session, changes));
+  /** If any value is out of range, rejects and changes nothing. */
+  async updateSettings(changes: Partial<Settings>): Promise<void> {
+    const validChanges = parseInput(settingsChangesSchema, changes);
+    await this.context.database.write((session) => updateSettings(session, validChanges));
   }
 }

@@ -1,0 +1,32 @@
+import type { ProgressOptions } from '../../core/backup/parseExportFile';
+import { ParseSlicer } from '../../core/ioc/file/ParseSlicer';
+
+export const SCAN_BATCH_SIZE = 200;
+export const ROW_BATCH_SIZE = 1000;
+
+/** Runs several batched loops as one task of `totalCount` items, with progress, pauses and cancellation. */
+export class BatchRunner {
+  private readonly slicer: ParseSlicer;
+  private completedCount = 0;
+
+  constructor(
+    private readonly totalCount: number,
+    { signal, onProgress }: ProgressOptions,
+  ) {
+    this.slicer = new ParseSlicer(signal, onProgress);
+  }
+
+  async runBatches<Item>(
+    items: Item[],
+    batchSize: number,
+    handleBatch: (batch: Item[]) => Promise<void> | void,
+  ): Promise<void> {
+    for (let start = 0; start < items.length; start += batchSize) {
+      this.slicer.throwIfAborted();
+      const batch = items.slice(start, start + batchSize);
+      await handleBatch(batch);
+      this.completedCount += batch.length;
+      if (this.slicer.isYieldDue()) await this.slicer.yieldNow(this.completedCount / this.totalCount);
+    }
+  }
+}
