@@ -11,13 +11,12 @@ import {
 import type { IndicatorResult } from './values/IndicatorResult';
 import { parseCanonicalDomain, parseDomain } from './values/parseDomain';
 import { parseIp } from './values/parseIp';
-import { isSlashDelimited, parseRegex } from './values/parseRegex';
+import { isSlashDelimited, parseBareRegex, parseRegex } from './values/parseRegex';
 import { parseCanonicalUrl, parseUrlValue } from './values/parseUrlValue';
 
 export type { IndicatorResult };
 
 const QUOTED_PATTERN = /^["'`“‘<](.*)["'`”’>]$/;
-const REGEX_METACHARACTER_PATTERN = /[\\^$*+?()[\]{}|]/;
 /** `https://bad\.test/.*` is a valid URL with the host `bad`, but nobody means that. */
 const REGEX_IDIOM_PATTERN = /\\[.dw]|\/\.[*+]/;
 const URL_PUNCTUATION_PATTERN = /[/?#]/;
@@ -70,9 +69,7 @@ function inferIndicator(text: string): IndicatorResult {
   if (isSlashDelimited(value)) return parseRegex(value);
   const unsupportedReason = describeUnsupportedValue(value);
   if (unsupportedReason) return { reason: unsupportedReason };
-  // A normalized URL has no spaces, so text with one, such as "Indicators (May)", is prose.
-  if (REGEX_METACHARACTER_PATTERN.test(value) && !/\s/.test(value)) return parseRegex(value);
-  return { reason: 'This isn’t a domain, URL, IP address or regex.' };
+  return parseBareRegex(value) ?? { reason: 'This isn’t a domain, URL, IP address or regex.' };
 }
 
 /**

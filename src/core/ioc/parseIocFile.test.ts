@@ -53,6 +53,13 @@ test('URLs that match the same links are duplicates, but a domain and its home p
   expect(file.duplicateCount).toBe(1);
 });
 
+test.each(['bad.test', 'value,note\nbad.test,', '[{"value":"bad.test"}]'])(
+  'a code fence around %j changes nothing',
+  async (text) => {
+    expect(await parseIocText(`\`\`\`text\n${text}\n\`\`\`\n`)).toEqual(await parseIocText(text));
+  },
+);
+
 test('an empty file has no entries', async () => {
   expect(await parseIocText('')).toMatchObject({ entries: [], skippedCount: 0 });
 });

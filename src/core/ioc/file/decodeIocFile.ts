@@ -4,6 +4,7 @@ import { IocFileError } from '../IocFileError';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 
 const HEAD_BYTE_COUNT = 2048;
+const OPENING_FENCE_PATTERN = /^(\s{0,100})```\w*(?=[\r\n])/;
 const SPREADSHEET_MESSAGE = 'This is a spreadsheet. Save it as “CSV UTF-8” and use that file.';
 const NOT_A_LIST_ADVICE = 'Use a plain text, CSV or JSON file.';
 
@@ -30,6 +31,14 @@ const FOREIGN_FILE_SIGNATURES: [RegExp, string][] = [
   [/^(?:\xef\xbb\xbf)?\s*<(?:\?xml|[a-z][\w-]*(?::\w+)?[\s>])/i, `This is an XML file. ${NOT_A_LIST_ADVICE}`],
 ];
 
+/** A list copied from a chat or a wiki comes inside a Markdown code fence. Line numbers stay as they are. */
+function removeCodeFence(text: string): string {
+  const opening = OPENING_FENCE_PATTERN.exec(text);
+  if (!opening) return text;
+  const content = `${opening[1]}${text.slice(opening[0].length)}`.trimEnd();
+  return content.endsWith('```') ? content.slice(0, -'```'.length) : content;
+}
+
 /** Returns the text of a file, or rejects with an `IocFileError` that says what the file is instead. */
 export async function decodeIocFile(bytes: Uint8Array, slicer: TimeSlicer): Promise<string> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
@@ -40,5 +49,5 @@ export async function decodeIocFile(bytes: Uint8Array, slicer: TimeSlicer): Prom
   if (foreignFileMessage) throw new IocFileError(foreignFileMessage);
   const text = await decodeUtf8(bytes, slicer);
   if (text === null) throw new IocFileError('This file isn’t UTF-8 text. Save it as UTF-8 and try again.');
-  return text;
+  return removeCodeFence(text);
 }

@@ -4,13 +4,11 @@ import { isSlashDelimited } from '../values/parseRegex';
 import { ADBLOCK_HEADER_PATTERN, isAdblockRule } from './adblock';
 import { isCommentLine, splitComment } from './comments';
 import { DELIMITERS, isIndicatorCell, SAMPLE_LINE_COUNT, splitCsvLine, type Table } from './csvRows';
-import { getDeclaredType } from './declaredTypes';
-import type { FieldLayout } from './fieldLayout';
 import { findCsvHeader } from './findCsvHeader';
+import { inferFieldLayout, MAX_COLUMN_COUNT } from './inferFieldLayout';
 import { parseHostsLine } from './parseHostsLine';
 
 const SAMPLE_ROW_COUNT = 20;
-const MAX_COLUMN_COUNT = 100;
 /** Excel's way to name the delimiter. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=.\W*$/i;
 /** Words, unlike the numbers, dates and addresses of a data row. */
@@ -47,39 +45,8 @@ function splitSampleRows(
   return isDeclaredCsv || isRegular || !delimitedLines.every(isOneUrl) ? rows : null;
 }
 
-/** Infers the columns of a table without a header from their cells. Null if none holds indicators. */
-function inferFieldLayout(rows: string[][]): FieldLayout | null {
-  const columnCount = Math.max(...rows.map(({ length }) => length));
-  const indexes = Array.from({ length: columnCount }, (_, index) => index);
-  const getCells = (index: number): string[] => rows.map((cells) => cells[index] ?? '').filter(Boolean);
-  const isMostly = (index: number, isMatch: (cell: string) => boolean): boolean =>
-    getCells(index).filter(isMatch).length > getCells(index).length / 2;
-
-  const valueIndex =
-    indexes.find(
-      (index) =>
-        isMostly(index, (cell) => isIndicatorCell(cell) || describeUnsupportedValue(cell) !== null) &&
-        getCells(index).some(isIndicatorCell),
-    ) ?? indexes.find((index) => getCells(index).some(isIndicatorCell));
-  if (valueIndex === undefined) return null;
-  const readsEveryValue = indexes.every(
-    (index) => getCells(index).length === 0 || isMostly(index, isIndicatorCell),
-  );
-  const typeIndex = indexes.find(
-    (index) => index !== valueIndex && isMostly(index, (cell) => getDeclaredType(cell) !== 'unknown'),
-  );
-  const isNote = (cell: string): boolean => /[a-z]{3}/i.test(cell) && !isIndicatorCell(cell);
-  return {
-    // Rows below the sample can be longer.
-    valueIndexes: readsEveryValue
-      ? Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => index)
-      : [valueIndex],
-    readsEveryValue,
-    typeIndex: readsEveryValue ? undefined : typeIndex,
-    noteIndexes: indexes.filter(
-      (index) => index !== valueIndex && index !== typeIndex && isMostly(index, isNote),
-    ),
-  };
+function isColumnName(cell: string): boolean {
+  return COLUMN_NAME_PATTERN.test(cell) && describeUnsupportedValue(cell) === null && !isIndicatorCell(cell);
 }
 
 function createMissingColumnError(cells: string[]): IocFileError {
@@ -114,9 +81,7 @@ export function detectTable(lines: string[], isDeclaredCsv: boolean): Table | nu
   for (const delimiter of DELIMITERS) {
     const rows = splitSampleRows(sampleLines, delimiter, isDeclaredCsv);
     if (!rows?.[0]) continue;
-    const hasHeader =
-      rows.length > 1 &&
-      rows[0].every((cell) => COLUMN_NAME_PATTERN.test(cell) && describeUnsupportedValue(cell) === null);
+    const hasHeader = rows.length > 1 && rows[0].every(isColumnName);
     const layout = hasHeader ? null : inferFieldLayout(rows);
     if (layout) return { delimiter, layout, headerCells: null, startIndex };
     if (hasHeader) unrecognizedCells ??= rows[0];

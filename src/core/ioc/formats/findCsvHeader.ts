@@ -10,6 +10,7 @@ interface HeaderCandidate extends Table {
 
 /** How many lines that are neither blank nor comments can precede a header. */
 const MAX_TITLE_LINE_COUNT = 10;
+const MAX_HEADER_LENGTH = 4000;
 
 function isContentLine(line: string): boolean {
   return line !== '' && !line.startsWith('#');
@@ -27,6 +28,7 @@ function hasCellCountOfNextRow(
 /** Reads `lines[index]` as a header, with the delimiter that gives it the most cells. */
 function parseHeaderCandidate(lines: string[], index: number): HeaderCandidate | null {
   const line = lines[index] ?? '';
+  if (line.length > MAX_HEADER_LENGTH) return null;
   const text = line.replace(/^#+/, '');
   let candidate: HeaderCandidate | null = null;
   for (const delimiter of DELIMITERS.filter((character) => text.includes(character))) {

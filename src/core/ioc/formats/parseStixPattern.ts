@@ -10,10 +10,10 @@ export const STIX_OBJECT_TYPES = new Map<string, IocType>([
   ['ipv6-addr', 'ip'],
 ]);
 
-const STRING_LITERAL_PATTERN = /'((?:[^'\\]|\\.)*)'/g;
+const STRING_LITERAL_PATTERN = /'((?:[^'\\]|\\.)*)(?:'|\\?$)/gs;
 /** Captures `url`, `value`, `=` and `'…'`, after each string literal has been replaced with its index. */
 const COMPARISON_PATTERN =
-  /(?:^|[\s[(])([a-z][a-z\d-]*):([\w.'*[\]-]+?)\s*((?:NOT\s+)?(?:[!<>]?=|[<>]|\b(?:IN|LIKE|MATCHES|ISSUBSET|ISSUPERSET)\b))\s*(\([^)]*\)|[^\s\])]+)/g;
+  /(?:^|[\s[(])([a-z][a-z\d-]*):([\w.'*[\]-]+?)\s*((?:NOT\s+)?(?:[!<>]?=|[<>]|\b(?:IN|LIKE|MATCHES|ISSUBSET|ISSUPERSET)\b))\s*(\([^()]*\)|[^\s\])]+)/g;
 const CONJUNCTION_PATTERN = /\b(?:AND|FOLLOWEDBY)\b/;
 /** Paths whose value is an address or a name, whatever the object's type. */
 const REFERENCED_VALUE_PATTERN = /^(?:(?:dst|src)_ref|resolves_to_refs\[.*\])\.value$/;

@@ -1,6 +1,7 @@
 import type { IocFileBuilder } from '../file/IocFileBuilder';
 import type { ParseSlicer } from '../file/ParseSlicer';
 import { parseCsvText, type Table } from './csvRows';
+import { MAX_COLUMN_COUNT } from './inferFieldLayout';
 import { RecordReader } from './RecordReader';
 
 /** Papa Parse reads this many lines at a time. It is also the most lines that one quoted cell can span. */
@@ -76,6 +77,11 @@ export async function readCsv(
       builder.lineNumber = lineIndex + 1;
       if (cells === null) {
         builder.addSkip(line, 'This row opens a quotation mark and doesn’t close it.');
+      } else if (table.headerCells === null && cells.length > MAX_COLUMN_COUNT) {
+        builder.addSkip(
+          line,
+          `This row has more than ${MAX_COLUMN_COUNT} columns. Put each entry on its own line.`,
+        );
       } else if (hasAmbiguousUrl(cells, table)) {
         builder.addSkip(
           line,

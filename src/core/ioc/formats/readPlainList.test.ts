@@ -46,6 +46,12 @@ test.each([
     ['domain a.test', 'domain b.test', 'ip 203.0.113.9', 'domain c.test'],
     [],
   ],
+  [
+    'values that end in commas',
+    'a.test,\nb.test;\nc.test',
+    ['domain a.test', 'domain b.test', 'domain c.test'],
+    [],
+  ],
   ['list markers', '- a.test\n2. b.test\n• c.test', ['domain a.test', 'domain b.test', 'domain c.test'], []],
   [
     'a note after a dash',

@@ -1,4 +1,5 @@
 import type { IocFileBuilder } from '../file/IocFileBuilder';
+import { MAX_LINE_LENGTH } from '../limits';
 import { describeUnsupportedType, parseDeclaredValue } from './declaredTypes';
 import { parseStixPattern, STIX_OBJECT_TYPES } from './parseStixPattern';
 
@@ -14,6 +15,7 @@ function readIndicator(object: Record<string, unknown>, pattern: string, builder
   const { name, description, revoked, pattern_type: patternType = 'stix' } = object;
   if (revoked === true) return builder.addSkip(pattern, 'Its publisher has withdrawn this indicator.');
   if (patternType !== 'stix') return builder.addSkip(pattern, describeUnsupportedType(String(patternType)));
+  if (pattern.length > MAX_LINE_LENGTH) return builder.addSkip(pattern, 'This STIX pattern is too long.');
   for (const { text, result } of parseStixPattern(pattern)) {
     // Many publishers repeat the value as the name.
     const note = [name, description].find(

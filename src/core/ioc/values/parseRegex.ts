@@ -4,6 +4,10 @@ import type { IndicatorResult } from './IndicatorResult';
 
 /** The `i` flag is accepted because every regex ignores case. */
 const SLASH_DELIMITED_PATTERN = /^\/(.*)\/i?$/;
+const METACHARACTER_PATTERN = /[\\^$*+?()[\]{}|]/;
+/** A normalized URL has no space or quotation mark, so text with one is prose or JSON, as is a lone bracket. */
+const NON_URL_TEXT_PATTERN = /[\s"]|^[[\]{},]+$/;
+const ARBITRARY_URL = 'https://abcdefghijklm.nopqrstuvwxyz/';
 const NONLINEAR_SYNTAX_PATTERN = /\(\?<?[=!]|\\[1-9]|\\k</;
 const TOO_COMPLEX_REASON =
   'This regex is too complex to run on every link. Shorten it or lower its repeat counts.';
@@ -54,4 +58,17 @@ export function parseRegex(text: string): IndicatorResult {
     return { reason: describeSyntaxError(pattern, error) };
   }
   return { indicator: { type: 'regex', value: pattern } };
+}
+
+/**
+ * Parses a regex that has no slashes around it. Null if `text` does not look like one.
+ * Stray text such as `[Domains]` or `|---|` is a valid regex too, and as an entry it would flag every link.
+ */
+export function parseBareRegex(text: string): IndicatorResult | null {
+  if (!METACHARACTER_PATTERN.test(text) || NON_URL_TEXT_PATTERN.test(text)) return null;
+  const result = parseRegex(text);
+  if ('reason' in result || !compileIndicatorRegex(result.indicator.value).test(ARBITRARY_URL)) return result;
+  return {
+    reason: 'As a regex, this would match almost any link. If you mean that, put it between slashes.',
+  };
 }
