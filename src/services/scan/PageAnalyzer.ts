@@ -13,7 +13,6 @@ import {
 } from '../../core/response/redirectFindings';
 import { escapeInvisibleCharacters } from '../../core/url/displayUrl';
 import { isPrivateHost, isSameSite } from '../../core/url/hosts';
-import type { ParsedUrl } from '../../core/url/ParsedUrl';
 import { parseUrl } from '../../core/url/parseUrl';
 import type { PageInspector } from '../../platform/PageInspector';
 import { rejectOnAbort, type Deadline } from '../http/Deadline';
