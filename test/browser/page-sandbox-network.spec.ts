@@ -101,9 +101,11 @@ test.describe('a third party receives no connection', () => {
       `<div><script>document.write('<template shadowroot')</script>${createShadowTail(code)}`,
   };
   for (const [name, createHtml] of Object.entries(realms)) {
-    test(`by WebRTC from ${name}`, async ({ servers, inspectPage }) => {
+    test(`by WebRTC from ${name}`, async ({ page, servers, inspectPage }) => {
       const { status } = await inspectPage(createHtml(createWebRtcProbe(servers.thirdParty.port)));
       expect(status).toBe('completed');
+      // A replaced document ends the inspection at once, before its script could connect.
+      await page.waitForTimeout(500);
       expect(servers.thirdParty.connectionCount).toBe(0);
     });
   }

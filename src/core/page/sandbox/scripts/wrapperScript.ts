@@ -37,6 +37,8 @@ export const WRAPPER_SCRIPT = String.raw`
       createTag('meta', { 'http-equiv': 'Content-Security-Policy', content: policy }),
       createTag('meta', { 'http-equiv': 'x-dns-prefetch-control', content: 'off' }),
       createTag('base', { href: baseUrl }),
+      // Layout is most of a large page's cost. A script that measures an element still gets it on demand.
+      createTag('style', {}, 'body { content-visibility: hidden !important }'),
       createTag('script', { 'data-page-url': page.url }, page.frameScript),
       prepareMarkup(page.html),
     ].join('');
