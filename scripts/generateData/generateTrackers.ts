@@ -1,9 +1,6 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { entities } from 'third-party-web';
 import { TRACKER_PURPOSES, type TrackerRecord } from '../../src/core/data/trackers';
-
-const OUTPUT_PATH = 'assets/data/generated/trackers.json';
+import { writeGeneratedData } from './writeGeneratedData';
 
 /** third-party-web files these under "Bing Ads", but they serve all of Microsoft's products. */
 const EXCLUDED_DOMAINS = ['microsoft.com', 'msn.com', 'msecnd.net', 's-msft.com', 's-msn.com'];
@@ -21,6 +18,5 @@ export function generateTrackers(): void {
     if (!isTrackerCategory(category) || trackerDomains.length === 0) return [];
     return [{ company: company ?? name, category, domains: [...new Set(trackerDomains)] }];
   });
-  mkdirSync(dirname(OUTPUT_PATH), { recursive: true });
-  writeFileSync(OUTPUT_PATH, `${JSON.stringify(records)}\n`);
+  writeGeneratedData('trackers', records);
 }
