@@ -51,7 +51,7 @@ export async function loadSampleData(device: PreviewDevice): Promise<void> {
     await services.iocImports.importFile(await services.iocImports.previewFile(file), file.name);
   });
   await runAtAge(25, async () => {
-    const feed = await services.feeds.addFeed({
+    const { feed } = await services.feeds.addFeed({
       url: 'https://feeds.example/feeds/plain.txt',
       name: 'Phishing feed',
       format: null,

@@ -66,8 +66,8 @@ const useStyles = createStyles((colors) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: 6,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },

@@ -42,7 +42,7 @@ export function createServices(dependencies: Dependencies): Services {
     iocLists: new IocListService(context),
     iocImports: new IocImportService(context),
     feeds,
-    history: new HistoryService(context),
+    history: new HistoryService(context, scans),
     settings: new SettingsService(context),
     retention,
     backup: new BackupService(context, shield),

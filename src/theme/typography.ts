@@ -23,8 +23,8 @@ export const typography = StyleSheet.create({
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 19, fontVariant },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 19, fontVariant },
   label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16, fontVariant },
-  mono: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 21, fontVariant },
-  monoBold: { fontFamily: fontFamilies.monoBold, fontSize: 13, lineHeight: 21, fontVariant },
+  mono: { fontFamily: fontFamilies.mono, fontSize: 14, lineHeight: 22, fontVariant },
+  monoBold: { fontFamily: fontFamilies.monoBold, fontSize: 14, lineHeight: 22, fontVariant },
 });
 
 export type TextVariant = keyof typeof typography;

@@ -6,7 +6,7 @@ test('history', async ({ page, openApp, capture }) => {
   await capture('history-empty');
 
   await page.evaluate(() => window.previewDevice.loadSampleData());
-  await expect(page.getByText('Yesterday')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
   await capture('history');
 
   await page.getByRole('button', { name: 'Kind: All kinds' }).click();

@@ -15,17 +15,29 @@ const VARIANTS = [
   { name: 'large-text', colorScheme: 'light', width: 390, height: 844, textScale: 2 },
 ];
 
-/** react-native-web ignores the system's text size, so its generated font rules are scaled in place. */
+/** Runs in the page. react-native-web ignores the system's text size, so this applies it as a phone would. */
 function scaleText(scale) {
-  window.unscaledStyles ??= new Map();
-  const rules = [...document.getElementById('react-native-stylesheet').sheet.cssRules];
-  for (const rule of rules.filter(({ selectorText }) => selectorText?.startsWith('.r-'))) {
-    for (const property of ['font-size', 'line-height']) {
-      const value = rule.style.getPropertyValue(property);
-      if (!value.endsWith('px')) continue;
-      if (!window.unscaledStyles.has(rule)) window.unscaledStyles.set(rule, parseFloat(value));
-      rule.style.setProperty(property, `${window.unscaledStyles.get(rule) * scale}px`);
-    }
+  function findMaxMultiplier(element) {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
+  }
+
+  for (const element of document.querySelectorAll('[data-is-scaled]')) {
+    Object.assign(element.style, { fontSize: '', lineHeight: '' });
+  }
+  if (scale === 1) return;
+  const texts = [...document.querySelectorAll('[dir=auto], span, input, textarea')]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => /Jakarta|JetBrains/.test(fontFamily));
+  for (const { element, fontSize, lineHeight } of texts) {
+    const multiplier = Math.min(scale, findMaxMultiplier(element));
+    element.dataset.isScaled = '';
+    element.style.fontSize = `${parseFloat(fontSize) * multiplier}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * multiplier}px`;
   }
 }
 

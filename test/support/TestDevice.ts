@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createStandIns } from '../../dev/standIns/createStandIns';
@@ -50,6 +50,13 @@ export class TestDevice {
   restartProcess(): void {
     this.endProcess();
     this.services = createServices(this.createDependencies());
+  }
+
+  /** The bytes of the database file and its write-ahead log, for searching. */
+  readDatabaseFiles(): string {
+    return readdirSync(this.directory)
+      .map((fileName) => readFileSync(join(this.directory, fileName), 'latin1'))
+      .join('');
   }
 
   async dispose(): Promise<void> {

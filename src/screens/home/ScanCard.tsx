@@ -15,6 +15,9 @@ import { useSystemActions } from '../../hooks/useSystemActions';
 import { createStyles, radius, spacing } from '../../theme';
 import { useTextScan } from './useTextScan';
 
+const SINGLE_LINE_LENGTH = 22;
+const MAX_LINE_COUNT = 3;
+
 export function ScanCard(): ReactElement {
   const styles = useStyles();
   const systemActions = useSystemActions();
@@ -54,6 +57,7 @@ export function ScanCard(): ReactElement {
         onChangeText={changeText}
         errorMessage={errorMessage}
         multiline
+        numberOfLines={text.length > SINGLE_LINE_LENGTH ? MAX_LINE_COUNT : 1}
         inputMode="url"
         enterKeyHint="go"
         submitBehavior="blurAndSubmit"
@@ -110,10 +114,10 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.control - spacing.xs,
     backgroundColor: colors.tones.primary.tint,
   },
-  choice: { gap: spacing.sm },
+  choice: { gap: spacing.xs },
 }));

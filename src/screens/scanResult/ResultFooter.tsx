@@ -135,5 +135,5 @@ function FooterAction({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2, paddingTop: spacing.sm },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2, paddingTop: spacing.xs },
 });

@@ -7,6 +7,7 @@ import {
   type DeletedRows,
 } from '../../database/historyDeletionRepository';
 import { listHistoryEntries, type HistoryCursor } from '../../database/historyListRepository';
+import type { ScanService } from '../scan/ScanService';
 import type { ServiceContext } from '../ServiceContext';
 
 export type { DeletedRows, HistoryCursor };
@@ -15,7 +16,10 @@ export type { DeletedRows, HistoryCursor };
 const MAX_SEARCH_LENGTH = 2000;
 
 export class HistoryService {
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly scans: ScanService,
+  ) {}
 
   listEntries(
     { searchText, ...filter }: HistoryFilter,
@@ -34,8 +38,10 @@ export class HistoryService {
     return deletedRows;
   }
 
-  undoDeletion(deletedRows: DeletedRows): Promise<void> {
-    return this.context.database.write((session) => restoreDeletedRows(session, deletedRows));
+  async undoDeletion(deletedRows: DeletedRows): Promise<void> {
+    await this.context.database.write((session) => restoreDeletedRows(session, deletedRows));
+    // A scan that was deleted while it ran may have stopped since.
+    await this.scans.recoverInterruptedScans();
   }
 
   async clearHistory(): Promise<void> {

@@ -13,7 +13,6 @@ export function RedirectsTab({ details: { scan, hops, findings } }: { details: S
   const restriction = scan.report?.restriction;
   return (
     <>
-      <FindingList findings={filterFindings(findings, 'redirect')} />
       {hops.length === 0 ? (
         <UnvisitedPlaceholder scan={scan} icon="git-branch" subject="where this link really leads" />
       ) : (
@@ -21,6 +20,7 @@ export function RedirectsTab({ details: { scan, hops, findings } }: { details: S
           <RedirectTimeline hops={hops} isRunning={scan.status === 'running'} />
         </Section>
       )}
+      <FindingList findings={filterFindings(findings, 'redirect')} />
       {restriction && <Notice tone="neutral" message={restriction.explanation} />}
     </>
   );
