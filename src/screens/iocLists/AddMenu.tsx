@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform, Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
@@ -14,15 +14,21 @@ export interface AddAction {
   onPress(): void;
 }
 
+interface AddMenuProps {
+  actions: AddAction[];
+  isOpen: boolean;
+  /** Must keep its identity between renders, as a state setter does. */
+  setIsOpen(isOpen: boolean): void;
+}
+
 const BUTTON_SIZE = 56;
 
 /** The bottom padding that lets content scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.xl;
 
 /** A floating button that opens into `actions`. It is no modal, because each action opens one of its own. */
-export function AddMenu({ actions }: { actions: AddAction[] }): ReactElement {
+export function AddMenu({ actions, isOpen, setIsOpen }: AddMenuProps): ReactElement {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -37,7 +43,7 @@ export function AddMenu({ actions }: { actions: AddAction[] }): ReactElement {
         subscription?.remove();
         closeMenu();
       };
-    }, [isOpen]),
+    }, [isOpen, setIsOpen]),
   );
 
   return (

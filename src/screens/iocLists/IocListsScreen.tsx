@@ -31,6 +31,7 @@ export function IocListsScreen(): ReactElement {
   const filePick = usePickFile();
   const now = useNow();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeSheet = (): void => setSheet(null);
   const lists = listsQuery.data;
 
@@ -63,7 +64,7 @@ export function IocListsScreen(): ReactElement {
       actions={<HeaderButton icon="logo-rss" label="Feed sources" onPress={() => router.push('/feeds')} />}
       banner={<OfflineBanner consequence="Your lists still work." />}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView aria-hidden={isMenuOpen} contentContainerStyle={styles.content}>
         {!lists && <QueryFallback query={listsQuery} />}
         {lists?.length === 0 && <NoLists actions={addActions} />}
         {lists && lists.length > 0 && (
@@ -85,7 +86,7 @@ export function IocListsScreen(): ReactElement {
           </>
         )}
       </ScrollView>
-      <AddMenu actions={addActions} />
+      <AddMenu actions={addActions} isOpen={isMenuOpen} setIsOpen={setIsMenuOpen} />
       {sheet?.name === 'newList' && <NewListSheet onClose={closeSheet} />}
       {sheet?.name === 'addFeed' && <FeedSheet onClose={closeSheet} onAdded={() => router.push('/feeds')} />}
       {sheet?.name === 'listSettings' && (

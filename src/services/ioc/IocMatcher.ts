@@ -1,5 +1,5 @@
 import type { RE2JS } from 're2js';
-import { yieldToEventLoop } from '../../core/async/yieldToEventLoop';
+import { TimeSlicer } from '../../core/async/TimeSlicer';
 import { compileIndicatorRegex } from '../../core/ioc/compileIndicatorRegex';
 import { createIocFinding } from '../../core/ioc/matching/createIocFinding';
 import { listLookupKeys } from '../../core/ioc/matching/matchKeys';
@@ -12,8 +12,6 @@ export interface IocTarget {
   url: ParsedUrl;
   location: IocMatchLocation;
 }
-
-const MAX_BLOCKING_MS = 20;
 
 export class IocMatcher {
   private regexesByPattern = new Map<string, RE2JS>();
@@ -50,15 +48,12 @@ export class IocMatcher {
   private async matchPatterns(patterns: Set<string>, targets: IocTarget[]): Promise<Map<string, IocTarget>> {
     const targetsByPattern = new Map<string, IocTarget>();
     const regexesByPattern = new Map<string, RE2JS>();
-    let sliceStartTime = performance.now();
+    const slicer = new TimeSlicer();
     for (const pattern of patterns) {
       const regex = this.regexesByPattern.get(pattern) ?? compileIndicatorRegex(pattern);
       regexesByPattern.set(pattern, regex);
       for (const target of targets) {
-        if (performance.now() - sliceStartTime > MAX_BLOCKING_MS) {
-          await yieldToEventLoop();
-          sliceStartTime = performance.now();
-        }
+        if (slicer.isYieldDue()) await slicer.yieldNow();
         if (!regex.test(target.url.href)) continue;
         targetsByPattern.set(pattern, target);
         break;

@@ -1,4 +1,5 @@
 import { sortInSlices } from '../../core/async/sortInSlices';
+import { TimeSlicer } from '../../core/async/TimeSlicer';
 import { yieldToEventLoop } from '../../core/async/yieldToEventLoop';
 import { getMatchKey } from '../../core/ioc/matching/matchKeys';
 import type { Database } from '../../database/Database';
@@ -13,7 +14,6 @@ import type { ServiceContext } from '../ServiceContext';
 // A scan waits for at most one batch before each of its queries.
 const INSERT_BATCH_SIZE = 1000;
 const DELETE_BATCH_SIZE = 2000;
-const KEY_BATCH_SIZE = 2000;
 
 export interface StagingOptions {
   signal?: AbortSignal;
@@ -35,12 +35,12 @@ export async function stageEntries(
   const generationId = await database.write(insertGeneration, { shouldNotify: false });
   try {
     for (let start = 0; start < keyedEntries.length; start += INSERT_BATCH_SIZE) {
+      await yieldToEventLoop();
       const batch = keyedEntries.slice(start, start + INSERT_BATCH_SIZE);
       await database.write((session) => insertIocEntries(session, { listId, generationId }, batch, now), {
         shouldNotify: false,
       });
       onProgress?.((start + batch.length) / keyedEntries.length);
-      if (start + batch.length < keyedEntries.length) await yieldToEventLoop();
       if (signal?.aborted) throw new Error(`Staging of generationId=${generationId} was aborted`);
     }
     return generationId;
@@ -81,10 +81,11 @@ export async function purgeRetiredEntries(database: Database): Promise<void> {
  * The order is descending because the editor shows the newest row first, and so reads from A to Z.
  */
 async function sortByMatchKey(entries: NewIocEntry[]): Promise<KeyedIocEntry[]> {
+  const slicer = new TimeSlicer();
   const keyedEntries: KeyedIocEntry[] = [];
   for (const entry of entries) {
     keyedEntries.push({ entry, matchKey: getMatchKey(entry) });
-    if (keyedEntries.length % KEY_BATCH_SIZE === 0) await yieldToEventLoop();
+    if (slicer.isYieldDue()) await slicer.yieldNow();
   }
-  return sortInSlices(keyedEntries, (first, second) => (first.matchKey < second.matchKey ? 1 : -1));
+  return sortInSlices(keyedEntries, (first, second) => (first.matchKey < second.matchKey ? 1 : -1), slicer);
 }
