@@ -213,7 +213,7 @@ describe('the editor', () => {
     await openEditor('a.test\nb.test');
     await screen.findByText('a.test');
 
-    await typeInto('Search entries and notes', 'b[.]test');
+    await typeInto('Search entries', 'b[.]test');
 
     await waitFor(() => expect(screen.queryByText('a.test')).toBeNull());
     expect(screen.getByText('b.test')).toBeOnTheScreen();

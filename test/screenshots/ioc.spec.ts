@@ -71,6 +71,7 @@ test('lists', async ({ page, openApp, capture, server }) => {
   await createList(page, 'Mine', MANUAL_ENTRIES);
   await addSampleFeeds(page, server);
   await page.getByRole('switch', { name: 'Use Mine' }).click();
+  await expect(page.getByRole('switch', { name: 'Use Mine' })).not.toBeChecked();
   await capture('ioc-lists');
 
   await goOffline(page);
@@ -171,8 +172,10 @@ test('feeds', async ({ page, openApp, capture, server }) => {
   await pressButton(page, 'Refresh now, Phishing feed');
   await capture('ioc-feeds-refreshing');
 
+  await pressButton(page, 'Stop refreshing Phishing feed');
   await addFeed(page, 'Team feed', 'https://soc.example/iocs.json', 0);
   await goOffline(page);
+  await page.getByText('Team feed').scrollIntoViewIfNeeded();
   await capture('ioc-feeds-offline');
 
   await page.evaluate((id) => window.previewDevice.services.iocLists.setListEnabled(id, false), listId);
@@ -197,4 +200,7 @@ test('add to IOC list', async ({ page, openApp, capture }) => {
   await createList(page, LONG_NAME);
   await createList(page, 'Mine', MANUAL_ENTRIES);
   await capture('ioc-add-to-list');
+
+  await pressButton(page, 'Change');
+  await capture('ioc-add-to-other-list');
 });

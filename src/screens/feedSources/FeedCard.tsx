@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { formatEntryCount } from '../../core/text/formatIocCounts';
@@ -45,12 +44,12 @@ export function FeedCard({ feedWithList, now, onEdit }: FeedCardProps): ReactEle
         ) : (
           <FeedResult feedWithList={feedWithList} now={now} />
         )}
-        <ButtonRow>
+        <View style={styles.actions}>
           <Button
             label="Edit"
             accessibilityLabel={`Edit ${list.name}`}
             variant="neutral"
-            icon="create-outline"
+            style={styles.editButton}
             onPress={onEdit}
           />
           {progress ? (
@@ -59,6 +58,7 @@ export function FeedCard({ feedWithList, now, onEdit }: FeedCardProps): ReactEle
               accessibilityLabel={`Stop refreshing ${list.name}`}
               variant="secondary"
               icon="close"
+              style={styles.refreshButton}
               onPress={cancelRefresh}
             />
           ) : (
@@ -67,11 +67,12 @@ export function FeedCard({ feedWithList, now, onEdit }: FeedCardProps): ReactEle
               accessibilityLabel={`Refresh now, ${list.name}`}
               variant="secondary"
               icon="refresh"
+              style={styles.refreshButton}
               isDisabled={!isOnline}
               onPress={() => refresh.mutate(feedWithList)}
             />
           )}
-        </ButtonRow>
+        </View>
       </View>
     </RowCard>
   );
@@ -92,5 +93,8 @@ function maskPassword(href: string): string {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  editButton: { flexGrow: 1 },
+  refreshButton: { flexGrow: 3 },
   url: { paddingHorizontal: spacing.xs },
 });

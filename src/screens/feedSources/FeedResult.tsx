@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
 import type { FeedReport } from '../../core/model/iocList';
 import { formatCount, formatNumber } from '../../core/text/formatCount';
 import { formatEntryCount } from '../../core/text/formatIocCounts';
 import { formatRelativeTime } from '../../core/text/formatTime';
 import type { FeedWithList } from '../../services/feed/FeedService';
+import { spacing, type Tone } from '../../theme';
 
 /** The outcome and time of a feed's last refresh. */
 export function FeedResult({
@@ -16,7 +19,12 @@ export function FeedResult({
 }): ReactElement {
   if (feed.lastFetchedAt === null) {
     return (
-      <Notice tone="neutral" icon="time" title="Not fetched yet" message="Refresh to download its entries." />
+      <StatusLine
+        tone="neutral"
+        icon="time"
+        title="Not fetched yet"
+        message="Refresh to download its entries."
+      />
     );
   }
   const time = formatRelativeTime(feed.lastFetchedAt, now);
@@ -24,7 +32,7 @@ export function FeedResult({
     const keptEntries =
       list.entryCount > 0 ? ` Pretap kept the ${formatEntryCount(list.entryCount)} it had.` : '';
     return (
-      <Notice
+      <StatusLine
         tone="malicious"
         icon="alert-circle"
         title={`Failed · ${time}`}
@@ -34,29 +42,64 @@ export function FeedResult({
   }
   return (
     <>
-      <Notice
+      <StatusLine
         tone="safe"
         icon="checkmark-circle"
         title={`Refreshed · ${time}`}
         message={describeOmissions(feed.report)}
       />
       {feed.report && feed.report.warningCount > 0 && (
-        <Notice tone="suspicious" icon="warning" message={describeWarnings(feed.report)} />
+        <StatusLine
+          tone="suspicious"
+          icon="warning"
+          title="May flag ordinary links"
+          message={describeWarnings(feed.report)}
+        />
       )}
     </>
   );
 }
 
-function describeOmissions(report: FeedReport | null): string {
+interface StatusLineProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message: string | null;
+}
+
+function StatusLine({ tone, icon, title, message }: StatusLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={18} color={tone} />
+      <View style={styles.texts}>
+        <AppText variant="captionStrong" color={tone}>
+          {title}
+        </AppText>
+        {message && (
+          <AppText variant="caption" color="secondaryText">
+            {message}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function describeOmissions(report: FeedReport | null): string | null {
   const omissions = [
     report?.duplicateCount && formatCount(report.duplicateCount, 'duplicate'),
     report?.skippedCount && `${formatCount(report.skippedCount, 'value')} that can’t match a link`,
   ].filter(Boolean);
-  return omissions.length > 0 ? `Left out ${omissions.join(' and ')}.` : 'Nothing was left out.';
+  return omissions.length > 0 ? `Left out ${omissions.join(' and ')}.` : null;
 }
 
 function describeWarnings({ warningCount, warnedValues }: FeedReport): string {
   const otherCount = warningCount - warnedValues.length;
   const others = otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : '';
-  return `This feed may flag ordinary links too. It lists ${warnedValues.join(', ')}${others}.`;
+  return `It lists ${warnedValues.join(', ')}${others}.`;
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  texts: { flex: 1 },
+});

@@ -70,6 +70,7 @@ export function FeedSheet({ editedFeed, onAdded, onClose }: FeedSheetProps): Rea
             : 'The feed’s server sees your IP address, never your scans.'
         }
         isAddress
+        isWrapping
         autoFocus={!editedFeed}
         inputMode="url"
         enterKeyHint="next"

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -21,7 +22,9 @@ export function FeedSourcesScreen(): ReactElement {
       subtitle="Fetched only when you ask."
       hasBackButton
       banner={<OfflineBanner consequence="Feeds can’t be refreshed." />}
-      footer={<Button label="Add feed" icon="add" onPress={() => setSheet({})} />}
+      actions={
+        feeds?.length !== 0 && <HeaderButton icon="add" label="Add feed" onPress={() => setSheet({})} />
+      }
     >
       {!feeds && <QueryFallback query={feedsQuery} />}
       {feeds?.length === 0 && (
@@ -29,7 +32,9 @@ export function FeedSourcesScreen(): ReactElement {
           icon="logo-rss"
           title="No feeds yet"
           message="A feed is a list of dangerous links that someone publishes online, such as URLhaus, PhishTank or your security team. Add its address, and refresh it whenever you like."
-        />
+        >
+          <Button label="Add feed" icon="add" onPress={() => setSheet({})} />
+        </EmptyState>
       )}
       {feeds?.map((feedWithList) => (
         <FeedCard

@@ -5,12 +5,18 @@ import { TextField } from '../../components/TextField';
 interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  /** Shows long text on several lines. The return key still submits. */
+  isWrapping?: boolean;
 }
+
+const SINGLE_LINE_LENGTH = 28;
+const MAX_LINE_COUNT = 4;
 
 /** A `TextField` bound to one field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
+  isWrapping,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   const {
@@ -20,6 +26,11 @@ export function FormTextField<Values extends FieldValues>({
   return (
     <TextField
       {...fieldProps}
+      {...(isWrapping && {
+        multiline: true,
+        submitBehavior: 'blurAndSubmit',
+        numberOfLines: Math.min(MAX_LINE_COUNT, Math.floor(value.length / SINGLE_LINE_LENGTH) + 1),
+      })}
       ref={ref}
       value={value}
       onChangeText={onChange}

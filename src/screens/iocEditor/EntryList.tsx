@@ -10,6 +10,7 @@ import { useIocEntries } from '../../hooks/ioc/useIocEntries';
 import type { IocEntryFilter } from '../../services/ioc/IocListService';
 import { spacing } from '../../theme';
 import { EntryRow } from '../iocCommon/EntryRow';
+import { NoEntries } from './NoEntries';
 
 interface EntryListProps {
   list: IocList;
@@ -75,22 +76,6 @@ export function EntryList({
   );
 }
 
-function NoEntries({ isFeed }: { isFeed: boolean }): ReactElement {
-  return isFeed ? (
-    <EmptyState
-      icon="cloud-download"
-      title="No entries yet"
-      message="They appear here once a refresh of the feed succeeds."
-    />
-  ) : (
-    <EmptyState
-      icon="create"
-      title="No entries yet"
-      message="Add a domain, URL, IP address or regex. Any link that matches is marked Malicious."
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { IocType } from '../../core/model/ioc';
 import type { IocList } from '../../core/model/iocList';
 import { useSetListEnabled } from '../../hooks/ioc/useIocLists';
-import { spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 import { TYPE_OPTIONS } from '../iocCommon/iocStyles';
 
 interface EntryListHeaderProps {
@@ -22,6 +22,7 @@ export const READ_ONLY_MESSAGE =
   'These entries are read-only, because each refresh of the feed replaces them.';
 
 export function EntryListHeader({ list, type, onTypeChange }: EntryListHeaderProps): ReactElement | null {
+  const styles = useStyles();
   const enabling = useSetListEnabled(list.id);
   const isReadOnly = list.source === 'feed' && list.entryCount > 0;
   const hasTypeFilter = list.entryCount >= MIN_FILTERED_ENTRY_COUNT || type !== null;
@@ -39,17 +40,20 @@ export function EntryListHeader({ list, type, onTypeChange }: EntryListHeaderPro
       )}
       {isReadOnly && <Notice icon="lock-closed" message={READ_ONLY_MESSAGE} />}
       {hasTypeFilter && (
-        <SegmentedControl
-          label="Filter by type"
-          options={FILTER_OPTIONS}
-          value={type ?? 'all'}
-          onChange={(value) => onTypeChange(value === 'all' ? null : value)}
-        />
+        <View style={styles.typeFilter}>
+          <SegmentedControl
+            label="Filter by type"
+            options={FILTER_OPTIONS}
+            value={type ?? 'all'}
+            onChange={(value) => onTypeChange(value === 'all' ? null : value)}
+          />
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-});
+  typeFilter: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.control + 1 },
+}));

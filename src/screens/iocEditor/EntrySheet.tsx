@@ -70,9 +70,10 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
         control={control}
         name="value"
         label="Value"
-        placeholder="Domain, URL, IP address or regex"
+        placeholder="bad.example"
         hint={indicator && indicator.value !== value.trim() ? `Saved as ${indicator.value}` : undefined}
         isAddress
+        isWrapping
         autoFocus={!editedEntry}
         inputMode={shownType === 'regex' ? 'text' : 'url'}
         enterKeyHint="done"
@@ -90,6 +91,7 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
         name="note"
         label="Note (optional)"
         placeholder="Where you saw it"
+        isWrapping
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />

@@ -63,11 +63,7 @@ function IocEditor({ list }: { list: IocList }): ReactElement {
       }
       headerContent={
         list.entryCount > 0 && (
-          <SearchField
-            label="Search entries and notes"
-            value={typedSearchText}
-            onChangeText={setTypedSearchText}
-          />
+          <SearchField label="Search entries" value={typedSearchText} onChangeText={setTypedSearchText} />
         )
       }
       footer={

@@ -78,6 +78,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
           <FormTextField
             control={control}
             name="name"
+            isWrapping
             label="List name"
             enterKeyHint="done"
             readOnly={mutation.isPending}

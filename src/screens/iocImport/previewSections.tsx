@@ -19,7 +19,7 @@ interface SectionProps {
   preview: ImportPreview;
 }
 
-const SAMPLE_ENTRY_COUNT = 4;
+const SAMPLE_ENTRY_COUNT = 3;
 const SHOWN_WARNING_COUNT = 3;
 const INITIAL_SKIP_COUNT = 3;
 const SKIP_PAGE_SIZE = 50;

@@ -20,6 +20,8 @@ interface IocListRowProps {
 export function IocListRow({ list, feed, now, onEdit }: IocListRowProps): ReactElement {
   const enabling = useSetListEnabled(list.id);
   const isRefreshing = useRefreshProgress(list.feedId) !== null;
+  // With no-break spaces, a narrow row wraps before the time and not inside it.
+  const updateTime = formatRelativeTime(list.updatedAt, now).replaceAll(' ', '\u00A0');
   return (
     <ListRow
       icon={SOURCE_STYLES[list.source].icon}
@@ -32,7 +34,7 @@ export function IocListRow({ list, feed, now, onEdit }: IocListRowProps): ReactE
       subtitle={
         <>
           <AppText variant="caption" color="secondaryText">
-            {`${describeList(list)} · ${formatRelativeTime(list.updatedAt, now)}`}
+            {`${describeList(list)} · ${updateTime}`}
           </AppText>
           {feed && <FeedStateText feed={feed} isRefreshing={isRefreshing} />}
         </>

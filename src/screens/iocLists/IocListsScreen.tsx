@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -60,7 +60,7 @@ export function IocListsScreen(): ReactElement {
   return (
     <Screen
       title="IOC lists"
-      subtitle="Known-bad links and sites to watch for."
+      subtitle="Known-bad links to watch for."
       actions={<HeaderButton icon="logo-rss" label="Feed sources" onPress={() => router.push('/feeds')} />}
       banner={<OfflineBanner consequence="Your lists still work." />}
     >
@@ -98,7 +98,7 @@ export function IocListsScreen(): ReactElement {
 
 function NoLists({ actions }: { actions: AddAction[] }): ReactElement {
   return (
-    <>
+    <View style={styles.noLists}>
       <EmptyState
         isCompact
         icon="list"
@@ -110,7 +110,7 @@ function NoLists({ actions }: { actions: AddAction[] }): ReactElement {
           <ListRow key={label} title={label} subtitle={description} icon={icon} onPress={onPress} />
         ))}
       </RowCard>
-    </>
+    </View>
   );
 }
 
@@ -125,5 +125,6 @@ function describeCoverage(lists: IocList[]): string {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  noLists: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   footnote: { paddingHorizontal: spacing.xs },
 });

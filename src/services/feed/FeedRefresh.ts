@@ -30,6 +30,13 @@ export type RefreshOutcome = 'replaced' | 'unchanged' | 'failed' | 'cancelled';
 
 const MAX_REPORTED_WARNING_COUNT = 3;
 const PROGRESS_INTERVAL_MS = 100;
+const NO_ENTRIES_MESSAGE = 'The feed had no usable entries. Check its address and format.';
+
+/** A parser message with a quotation can quote the body, in which a server may echo the URL's API key. */
+function describeRefreshError(error: unknown): string {
+  if (!(error instanceof IocFileError)) return describeError(error);
+  return error.message.includes('“') ? NO_ENTRIES_MESSAGE : error.message;
+}
 
 /** One attempt to refresh a feed. It stores its result only while the feed still has its `refreshId`. */
 export class FeedRefresh {
@@ -64,7 +71,7 @@ export class FeedRefresh {
       return await this.downloadAndReplace(feedWithList);
     } catch (error) {
       if (this.controller.signal.aborted) return await this.finish('cancelled', recordCancellation);
-      const message = error instanceof IocFileError ? error.message : describeError(error);
+      const message = describeRefreshError(error);
       return await this.finish('failed', (session, current, now) =>
         recordFailure(session, current, now, message),
       );
@@ -116,8 +123,7 @@ export class FeedRefresh {
       maxEntryCount: MAX_FEED_ENTRY_COUNT,
     });
     if (file.entries.length > 0) return file;
-    const advice = feed.isFormatDetected ? 'Check the address.' : 'Check the address and the format.';
-    throw new UserFacingError(`The feed had no usable entries. ${advice}`);
+    throw new UserFacingError(NO_ENTRIES_MESSAGE);
   }
 
   private finish(

@@ -140,6 +140,7 @@ describe('a failed refresh keeps the old entries', () => {
     ['an empty body', respondWithText(''), /empty/],
     ['only comments', respondWithText('# Down for maintenance'), /no .*entries/],
     ['an error sentence', respondWithText('Invalid key for feed.test/list?key=SECRET today'), /no .*entries/],
+    ['a table that echoes the key', respondWithText('error,SECRET\ninvalid key,denied\n'), /no .*entries/],
     ['an HTML page', respondWithPage('<!doctype html>\n<title>Sign in</title>\nportal.test\n'), /web page/],
     ['broken JSON', respondWithText('[{"value":"new.test"},{"val'), /JSON/],
     [

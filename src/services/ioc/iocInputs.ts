@@ -25,9 +25,7 @@ export const iocEntrySchema = z
     note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
   })
   .transform(({ type, value, note }, context) => {
-    const result = value.trim()
-      ? parseIndicator(value, type ?? undefined)
-      : { reason: 'Enter a domain, URL, IP address or regex.' };
+    const result = parseIndicator(value, type ?? undefined);
     if ('indicator' in result) return { ...result.indicator, note: note || null };
     context.addIssue({ code: 'custom', path: ['value'], message: result.reason });
     return z.NEVER;
@@ -35,10 +33,8 @@ export const iocEntrySchema = z
 
 export type IocEntryInput = z.input<typeof iocEntrySchema>;
 
-/** The input that parses back to `entry`. A regex such as `/login/` needs delimiters to keep its own slashes. */
 export function convertToEntryInput({ type, value, note }: IocEntry): IocEntryInput {
-  const needsDelimiters = type === 'regex' && value.startsWith('/');
-  return { type, value: needsDelimiters ? `/${value}/` : value, note: note ?? '' };
+  return { type, value, note: note ?? '' };
 }
 
 /** Throws the first broken rule as a `UserFacingError`. */

@@ -17,8 +17,9 @@ import { BroadEntryDialog } from '../../iocCommon/BroadEntryDialog';
 import { ErrorNotice } from '../../iocCommon/ErrorNotice';
 import { FormSheet } from '../../iocCommon/FormSheet';
 import { FormTextField } from '../../iocCommon/FormTextField';
-import { describeList, SOURCE_STYLES, TYPE_STYLES } from '../../iocCommon/iocStyles';
+import { TYPE_STYLES } from '../../iocCommon/iocStyles';
 import { useListNameForm } from '../../iocCommon/useListNameForm';
+import { ListPicker } from './ListPicker';
 import { getDefaultChoice, listIndicatorChoices } from './listIndicatorChoices';
 
 interface AddToIocListSheetProps {
@@ -78,7 +79,7 @@ function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisi
   return (
     <FormSheet
       title="Add to IOC list"
-      subtitle="Links on your lists of known threats are always marked Malicious."
+      subtitle="Links on your lists of known threats are marked Malicious."
       isDirty={formState.isDirty}
       onClose={onClose}
     >
@@ -93,7 +94,8 @@ function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisi
                 <AppText
                   variant="mono"
                   color="secondaryText"
-                  numberOfLines={option.indicator.type === 'url' ? 2 : undefined}
+                  numberOfLines={1}
+                  ellipsizeMode={option.indicator.type === 'url' ? 'middle' : 'head'}
                 >
                   {option.indicator.value}
                 </AppText>
@@ -109,27 +111,11 @@ function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisi
       </Section>
       {!listsQuery.data && <QueryFallback query={listsQuery} />}
       {lists.length > 0 && (
-        <Section title="List">
-          <RowCard>
-            {lists.map((list) => (
-              <RadioRow
-                key={list.id}
-                icon={SOURCE_STYLES[list.source].icon}
-                tone={list.enabled ? 'primary' : 'neutral'}
-                title={list.name}
-                subtitle={list.enabled ? describeList(list) : `${describeList(list)} · Off`}
-                isSelected={list === selectedList}
-                onSelect={() => setChosenListId(list.id)}
-              />
-            ))}
-            <RadioRow
-              icon="add"
-              title="New list"
-              isSelected={!selectedList}
-              onSelect={() => setChosenListId(NEW_LIST_ID)}
-            />
-          </RowCard>
-        </Section>
+        <ListPicker
+          lists={lists}
+          selectedList={selectedList}
+          onSelect={(list) => setChosenListId(list?.id ?? NEW_LIST_ID)}
+        />
       )}
       {listsQuery.data && !selectedList && (
         <FormTextField
