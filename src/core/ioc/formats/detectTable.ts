@@ -9,6 +9,8 @@ import { inferFieldLayout, MAX_COLUMN_COUNT } from './inferFieldLayout';
 import { parseHostsLine } from './parseHostsLine';
 
 const SAMPLE_ROW_COUNT = 20;
+const MIN_LABELLED_ROW_COUNT = 3;
+const LABEL_PATTERN = /^(?:[a-z][\w-]*|\d{4}-\d\d-\d\d.*)$/i;
 /** Excel's way to name the delimiter. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=.\W*$/i;
 /** Words, unlike the numbers, dates and addresses of a data row. */
@@ -24,25 +26,31 @@ function isPlainListSyntax(line: string): boolean {
   );
 }
 
-/** `http://bad.test/a,b` is one URL or two cells. It takes a declared format or several such lines to split it. */
+function isOneUrl(line: string): boolean {
+  return !/\s/.test(line) && isIndicatorCell(line);
+}
+
+/** True for several rows like `http://bad.test/a,phishing`, and false for `http://bad.test/a;session=1`. */
+function hasLabelColumns(rows: string[][]): boolean {
+  const isLabelled = (cells: string[]): boolean =>
+    cells.length === rows[0]?.length && cells.slice(1).every((cell) => LABEL_PATTERN.test(cell));
+  return rows.length >= MIN_LABELLED_ROW_COUNT && rows.every(isLabelled);
+}
+
+/** The cells of `sampleLines`, or null if `delimiter` does not make a table of most of them. */
 function splitSampleRows(
   sampleLines: string[],
   delimiter: string,
   isDeclaredCsv: boolean,
 ): string[][] | null {
   const delimitedLines = sampleLines.filter((line) => line.includes(delimiter) && !isPlainListSyntax(line));
-  if (delimitedLines.length <= sampleLines.length / 2) return null;
-  const rows = delimitedLines
-    .map((line) => splitCsvLine(line, delimiter))
-    .filter((cells) => cells.length > 1);
-  if (rows.length <= sampleLines.length / 2 || rows.some((cells) => cells.length > MAX_COLUMN_COUNT))
+  const rows = delimitedLines.map((line) => splitCsvLine(line, delimiter)).filter(({ length }) => length > 1);
+  if (rows.length <= sampleLines.length / 2 || rows.some(({ length }) => length > MAX_COLUMN_COUNT)) {
     return null;
-  const isRegular =
-    rows.length >= 3 &&
-    rows.length === sampleLines.length &&
-    rows.every(({ length }) => length === rows[0]?.length);
-  const isOneUrl = (line: string): boolean => !/\s/.test(line) && isIndicatorCell(line);
-  return isDeclaredCsv || isRegular || !delimitedLines.every(isOneUrl) ? rows : null;
+  }
+  // `http://bad.test/a,b` is one URL or two cells, and splitting it wrongly would list another URL.
+  const isAmbiguous = delimitedLines.every(isOneUrl);
+  return !isAmbiguous || isDeclaredCsv || hasLabelColumns(rows) ? rows : null;
 }
 
 function isColumnName(cell: string): boolean {

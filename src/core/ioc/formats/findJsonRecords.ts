@@ -7,12 +7,15 @@ export type JsonObject = Record<string, unknown>;
 export type JsonRecord =
   | { kind: 'text'; text: string }
   | { kind: 'fields'; object: JsonObject; layout: FieldLayout }
-  | { kind: 'stix'; object: JsonObject };
+  | { kind: 'stix'; object: JsonObject }
+  | { kind: 'unrecognized'; object: JsonObject };
 
 /** An object with one of these members is a wrapper: its other members describe the feed and are not read. */
 const CONTAINER_NAMES = new Set([
   ...VALUE_LIST_NAMES,
-  ...['value', 'data', 'entries', 'items', 'results', 'records', 'threats', 'list', 'lists', 'ioclists'],
+  ...['value', 'data', 'entries', 'items', 'results', 'records', 'threats', 'list', 'lists'],
+  // Pretap's own export, whose scanned links must not become entries.
+  'iocentries',
   ...['blocklist', 'blacklist', 'denylist'],
   ...['response', 'event', 'attribute', 'attributes', 'object', 'objects'],
 ]);
@@ -27,7 +30,7 @@ interface ObjectShape {
   containerKeys: string[];
 }
 
-export function isJsonObject(node: unknown): node is JsonObject {
+function isJsonObject(node: unknown): node is JsonObject {
   return typeof node === 'object' && node !== null && !Array.isArray(node);
 }
 
@@ -51,6 +54,7 @@ export class JsonRecordFinder {
       const listKeys = containerKeys.filter((key) => typeof node[key] === 'object' && node[key] !== null);
       if (layout && isRecord(node, keys, layout, listKeys, depth))
         return yield { kind: 'fields', object: node, layout };
+      if (isValueList && isFlatUntypedObject(node)) return yield { kind: 'unrecognized', object: node };
       for (const key of listKeys.length > 0 ? listKeys : keys) {
         if (typeof node[key] !== 'object' || IGNORED_NAME_PATTERN.test(normalizeFieldName(key))) continue;
         yield* this.findRecords(node[key], listKeys.length > 0, depth + 1);
@@ -67,6 +71,13 @@ export class JsonRecordFinder {
     if (this.shapesByKeys.size < MAX_CACHED_SHAPE_COUNT) this.shapesByKeys.set(cacheKey, shape);
     return shape;
   }
+}
+
+/** In a list of records, this is one whose value field is missing or misspelled, not another kind of object. */
+function isFlatUntypedObject(node: JsonObject): boolean {
+  return (
+    !('type' in node) && Object.values(node).every((member) => typeof member !== 'object' || member === null)
+  );
 }
 
 /** `{ url, entries: […] }` is a feed with its own address. A MISP attribute with its parent `Event` is a record. */

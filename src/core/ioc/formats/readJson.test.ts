@@ -21,6 +21,13 @@ test.each([
     ['domain a.test # a'],
     [2, 3],
   ],
+  ['a misspelled field', [{ value: 'a.test' }, { valeu: 'b.test' }], ['domain a.test'], [2]],
+  [
+    'the app’s own export',
+    { scans: [{ url: 'https://good.test/' }], iocEntries: [{ type: 'domain', value: 'a.test' }] },
+    ['domain a.test'],
+    [],
+  ],
   ['a single record', { value: 'a.test' }, ['domain a.test'], []],
   [
     'a wrapper with its own URL',

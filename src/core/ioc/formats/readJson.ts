@@ -21,7 +21,7 @@ export async function readJson(
     }
   }
   const isEmptyArray = Array.isArray(documents[0]) && documents[0].length === 0;
-  if (records.length === 0 && !isEmptyArray) {
+  if (records.every(({ kind }) => kind === 'unrecognized') && !isEmptyArray) {
     throw new IocFileError(
       'No indicators were found in this JSON. Put each one in a field named “value”, “url”, “domain” or “ip”.',
     );
@@ -35,7 +35,10 @@ export async function readJson(
       readStixObject(record.object, builder);
     } else if (record.kind === 'text') {
       if (record.text.trim() !== '') builder.addResult(parseIndicator(record.text), record.text, null);
-    } else if (!recordReader.addRecord(Object.values(record.object), record.layout)) {
+    } else if (
+      record.kind === 'unrecognized' ||
+      !recordReader.addRecord(Object.values(record.object), record.layout)
+    ) {
       builder.addSkip(JSON.stringify(record.object), 'This record has no value.');
     }
   }

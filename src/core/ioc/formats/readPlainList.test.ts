@@ -1,6 +1,12 @@
 import { summarizeIocText } from '../../../../test/support/parseIocText';
 
 test.each([
+  [
+    'URLs that all have a semicolon',
+    'http://a.test/x;s=1\nhttp://b.test/x;s=2\nhttp://c.test/x;s=3',
+    ['url http://a.test/x;s=1', 'url http://b.test/x;s=2', 'url http://c.test/x;s=3'],
+    [],
+  ],
   ['CR line ends', 'a.test\rb.test\r', ['domain a.test', 'domain b.test'], []],
   [
     'defanged values',
