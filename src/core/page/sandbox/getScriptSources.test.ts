@@ -28,9 +28,9 @@ test.each([
   ['a host that only starts like the site', 'https://news.example', 'https://news.example.evil.test/a.js'],
   ['another customer of the hosting provider', 'https://mine.pages.dev', 'https://theirs.pages.dev/a.js'],
   [
-    'a customer under the provider’s own domain',
-    'https://www.amazonaws.com',
-    'https://theirs.s3.amazonaws.com/a.js',
+    'another customer of a provider without a public suffix',
+    'https://mine.weebly.com',
+    'https://theirs.weebly.com/a.js',
   ],
   ['a shared host of the same site', 'https://www.google.com', 'https://drive.google.com/a.js'],
 ])('does not allow %s', (_, origin, scriptUrl) => {
@@ -48,6 +48,7 @@ test.each([
   'http://127.0.0.1/',
   'http://192.168.1.1/',
   'http://printer.local/',
+  'https://www.amazonaws.com/',
   'https://storage.googleapis.com/index.html',
   'https://storage.googleapis.com/a;connect-src/index.html',
   'https://*.news.example/',

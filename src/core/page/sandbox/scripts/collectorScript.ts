@@ -76,6 +76,8 @@ export const COLLECTOR_SCRIPT = String.raw`
     addListener(window, 'click', handleClick);
     addListener(window, 'beforeunload', collect, true);
     addListener(window, 'pagehide', finish, true);
+    // A redirect during parsing aborts the parser, which fires only this event.
+    addListener(document, 'readystatechange', collect, true);
     addListener(document, 'load', handleScriptEnd, true);
     addListener(document, 'error', handleScriptEnd, true);
   }

@@ -85,7 +85,7 @@ export const WRAPPER_SCRIPT = String.raw`
       const url = findRedirectUrl(event.blockedURI, page.html);
       if (url) sendEvents([{ type: 'redirect', url: url.slice(0, LIMITS.maxUrlLength) }]);
       // A blocked navigation replaces the page, so only messages that are already under way can follow.
-      setTimeout(() => sendEvents([{ type: 'done' }]), TIMING.pollIntervalMs);
+      setTimeout(() => sendEvents([{ type: 'done' }]), TIMING.idleTimeMs);
     });
     document.body.append(frame);
   }
