@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { openTab, press, renderApp, restartApp, resumeApp, setUpDevice } from '../support/renderApp';
+import { openTab, press, renderApp, resumeApp, setUpDevice } from '../support/renderApp';
 import { enableShield, IP_LINK, postMessage } from '../support/shieldActions';
 
 const getDevice = setUpDevice();
@@ -43,10 +43,11 @@ test('check 10: the same link twice within 10 minutes raises one alert', async (
 });
 
 test('check 11: after access is revoked and the app reopened, the toggle is off and a banner says why', async () => {
-  await renderWithShieldOn();
+  await enableShield(getDevice());
 
   getDevice().standIns.notificationSource.hasAccess = false;
-  await restartApp(getDevice());
+  getDevice().restartProcess();
+  await renderApp(getDevice());
   await openTab('Shield');
 
   expect(await screen.findByText('Notification access was removed')).toBeOnTheScreen();

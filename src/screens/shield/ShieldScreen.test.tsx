@@ -30,11 +30,11 @@ describe('guided setup', () => {
     expect(getSource().filter.enabled).toBe(false);
   });
 
-  test('ends with the shield on', async () => {
+  test('started from Home ends on the Shield tab, with the shield on', async () => {
     getSource().accessSettingsRequests.subscribe(() => (getSource().hasAccess = true));
-    await openShieldTab();
+    await renderApp(getDevice());
+    await navigateTo('/shield/setup');
 
-    await press('Set up the shield');
     await press('Turn on the shield');
     await press('Grant access');
     await resumeApp();

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { navigateToTab } from '../../components/navigateToTab';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { Section } from '../../components/Section';
 import { SHIELD_STATE_STYLES } from './shieldStateStyles';
@@ -23,7 +23,7 @@ export function UnavailableContent(): ReactElement {
       <Section title="Check a link yourself">
         <Card>
           <NumberedSteps steps={STEPS} />
-          <Button label="Check a link" onPress={() => router.dismissTo('/')} />
+          <Button label="Check a link" onPress={() => navigateToTab('/')} />
         </Card>
       </Section>
     </>

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { navigateToTab } from '../../components/navigateToTab';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { ShieldState } from '../../core/model/shield';
 import { useShieldActions } from '../../hooks/shield/useShieldActions';
@@ -28,7 +28,7 @@ export function DoneStep({ state }: { state: ShieldState }): ReactElement {
         title={title}
         message={MESSAGES[state] ?? 'Waiting for Android to connect it. The Shield tab shows when it’s on.'}
       >
-        <Button label="Done" onPress={() => router.dismissTo('/shield')} />
+        <Button label="Done" onPress={() => navigateToTab('/shield')} />
         {state === 'on' && (
           <Button label="Send a test warning" variant="secondary" onPress={sendTestWarning} />
         )}

@@ -63,6 +63,7 @@ export class JobQueue {
       await Promise.race([...this.runningJobs].map(({ completion }) => completion));
       await this.dispatchMutex.waitForUnlock();
     }
+    this.wakeTimer.flushRequest();
   }
 
   /** Deletes the jobs of `kind`, and aborts those that are running. */

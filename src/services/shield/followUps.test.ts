@@ -174,6 +174,15 @@ describe('limits', () => {
     expect(maxOpenCount).toBeLessThanOrEqual(MAX_CONCURRENT_JOBS);
   });
 
+  test('a burst schedules a few wakes, not one for each link', async () => {
+    const scheduleWake = jest.spyOn(device.standIns.wakeScheduler, 'scheduleWake');
+
+    await postMessage(device, Array.from({ length: 50 }, (_, index) => `${IP_LINK}?${index}`).join(' '));
+    await runBackgroundTask();
+
+    expect(scheduleWake.mock.calls.length).toBeLessThan(10);
+  });
+
   test('a failed follow-up is retried after a delay, not at once', async () => {
     device.server.setRoute('/landing', resetConnection);
     await postMessage(device, IP_LINK);

@@ -28,8 +28,8 @@ export function AlreadyOpenedSheet({ isVisible, findings, onClose }: AlreadyOpen
   return (
     <BottomSheet
       isVisible={isVisible}
-      title="What happened next?"
-      subtitle="Just opening a link rarely does harm. Pick what you did to see what to do."
+      title="What did you do?"
+      subtitle="Just opening a link rarely does harm. Pick what fits to see your next steps."
       onClose={onClose}
     >
       <RowCard>

@@ -38,18 +38,18 @@ export function TrustButton({ url, findings }: TrustButtonProps): ReactElement {
       <ConfirmDialog
         isVisible={isDialogVisible}
         icon="ribbon"
-        tone="suspicious"
+        tone={brand ? 'malicious' : 'suspicious'}
         title="Trust this site?"
-        message={`The shield will stop warning about ${url.hostname}. Only do this if you know the site, never because a message asked you to.`}
+        message={`The shield will stop warning about ${url.hostname}. Never do this because a message tells you to.`}
         confirmLabel="Trust it"
         onConfirm={confirmTrust}
         onCancel={() => setIsDialogVisible(false)}
       >
         {brand && (
           <Notice
-            tone="suspicious"
+            tone="malicious"
             icon="warning"
-            message={`This isn’t ${brand.name}’s own address, which is ${brand.domain}.`}
+            message={`This isn’t ${brand.name}. The real one is ${brand.domain}.`}
           />
         )}
       </ConfirmDialog>
