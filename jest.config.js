@@ -15,6 +15,11 @@ module.exports = {
       displayName: 'android',
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver.js',
+      // Metro uses the source, whose gesture callbacks Babel can turn into worklets. Jest would pick the build.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupAndroid.ts'],
       transformIgnorePatterns,

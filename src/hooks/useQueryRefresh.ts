@@ -24,20 +24,26 @@ function createRefresher(queryClient: QueryClient): () => Promise<void> {
 
 /** Keeps every screen current: queries refetch after a database write, a network change and a resume. */
 export function useQueryRefresh(): void {
-  const { database, networkMonitor } = useServices().context;
+  const {
+    context: { database, networkMonitor },
+    scans,
+  } = useServices();
   const queryClient = useQueryClient();
 
   useEffect(() => {
     const refreshQueries = createRefresher(queryClient);
     const unsubscribeFromDatabase = database.subscribeToChanges(refreshQueries);
     const unsubscribeFromNetwork = networkMonitor.subscribe(refreshQueries);
+    // A scan whose result cannot be stored ends without a database write.
+    const unsubscribeFromScans = scans.subscribeToPhases(refreshQueries);
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void refreshQueries();
     });
     return () => {
       unsubscribeFromDatabase();
       unsubscribeFromNetwork();
+      unsubscribeFromScans();
       appStateSubscription.remove();
     };
-  }, [database, networkMonitor, queryClient]);
+  }, [database, networkMonitor, scans, queryClient]);
 }

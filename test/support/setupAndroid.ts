@@ -1,9 +1,12 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 require('react-native-reanimated').setUpTests();
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Queries settle after real I/O, outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // react-query's five-minute cache timers would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -49,7 +49,7 @@ test('an event of a deleted list says that the list is gone', async () => {
 
   fireEvent.press(queryRow('Created'));
 
-  expect(await screen.findByText(/list is gone/)).toBeOnTheScreen();
+  expect(await screen.findByText('This list was deleted')).toBeOnTheScreen();
 });
 
 test('the verdict filter hides other verdicts', async () => {
