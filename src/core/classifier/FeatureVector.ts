@@ -1,5 +1,8 @@
 export const WEIGHT_COUNT = 2 ** 18;
 
+/** The value of a categorical feature. Larger values are learned faster, so this sets their share against n-grams. */
+const CATEGORY_VALUE = 0.5;
+
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
@@ -21,9 +24,18 @@ export class FeatureVector {
   readonly indexes: number[] = [];
   readonly values: number[] = [];
 
-  addFeature(name: string, value: number = 1): void {
+  addFeature(name: string, value: number): void {
     this.indexes.push(getWeightIndex(hashText(name)));
     this.values.push(value);
+  }
+
+  addCategories(names: string[]): void {
+    for (const name of names) this.addFeature(name, CATEGORY_VALUE);
+  }
+
+  /** Adds `words`, scaled together to the Euclidean length `norm`. */
+  addWords(field: string, words: string[], norm: number): void {
+    for (const word of words) this.addFeature(`${field}:${word}`, norm / Math.sqrt(words.length));
   }
 
   /** Adds the character n-grams of `text`, scaled to the Euclidean length `norm` so that long texts do not dominate. */

@@ -24,8 +24,11 @@ import { shortenerRedirectRule } from './shortenerRedirect';
 import type { StaticRule } from './StaticRule';
 import { userInfoRule } from './userInfo';
 
-/** Among findings of equal weight the first is shown as the reason, so the most explanatory rules come first. */
-export function createStaticRules(getModel: () => Model): StaticRule[] {
+/**
+ * Among findings of equal weight the first is shown as the reason, so the most explanatory rules come first.
+ * Training passes null for `getModel` to leave the classifier out.
+ */
+export function createStaticRules(getModel: (() => Model) | null): StaticRule[] {
   return [
     lookalikeRule,
     embeddedDomainRule,
@@ -37,7 +40,7 @@ export function createStaticRules(getModel: () => Model): StaticRule[] {
     executableDownloadRule,
     sharedHostingRule,
     excessiveNestingRule,
-    createScamResemblanceRule(getModel),
+    ...(getModel ? [createScamResemblanceRule(getModel)] : []),
     hostKeywordRule,
     redirectParameterRule,
     brandNameRule,

@@ -25,12 +25,12 @@ function isLikelyImitation(
   label: HostLabel,
   hasKeyword: boolean,
 ): boolean {
-  const hasSameInitial = getSkeleton(token)[0] === name.skeleton[0];
   if (name.isBrand && !name.isAmbiguous) {
+    const hasSameInitial = getSkeleton(token)[0] === name.skeleton[0];
     return hasSameInitial || hasKeyword || name.token.length >= MIN_DISTINCTIVE_LENGTH;
   }
   const isWholeSiteName = !label.isSubdomain && token === label.text && /^[a-z]+$/.test(token);
-  return hasSameInitial && isWholeSiteName && !isDictionaryWord(name.token);
+  return token[0] === name.token[0] && isWholeSiteName && !isDictionaryWord(name.token);
 }
 
 function findLookalikeToken(token: string, label: HostLabel, hasKeyword: boolean): Lookalike | undefined {

@@ -75,7 +75,7 @@ function isTransposition(first: string, second: string): boolean {
 }
 
 function isMisspelling(skeleton: string, name: ProtectedName): boolean {
-  const maxEditCount = getMaxEditCount(name);
+  const maxEditCount = skeleton.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : getMaxEditCount(name);
   if (Math.abs(skeleton.length - name.skeleton.length) > maxEditCount) return false;
   return distance(skeleton, name.skeleton) <= maxEditCount || isTransposition(skeleton, name.skeleton);
 }

@@ -72,6 +72,8 @@ const WRAPPERS: RedirectWrapper[] = [
   createPathWrapper('Cisco Secure Email', /^secure-web\.cisco\.com\/[^/]+\/(http.+)/),
   restrictToGoogle(createParameterWrapper('Google', /^(?:\w+\.)?google\.[a-z.]+\/url$/, ['q', 'url'])),
   restrictToGoogle(createPathWrapper('Google', /^(?:www\.)?google\.[a-z.]+\/amp\/(?:s\/)?(.+)/)),
+  createPathWrapper('Google’s AMP cache', /^(?:[\w-]+\.)?cdn\.ampproject\.org\/[cv]\/(?:s\/)?(.+)/),
+  restrictToGoogle(createParameterWrapper('Google Translate', /^translate\.google\.[a-z.]+\//, ['u'])),
   googleTranslateWrapper,
   createParameterWrapper('YouTube', /^(?:www\.|m\.)?youtube\.com\/redirect$/, ['q']),
   createParameterWrapper('Facebook', /^(?:\w+\.)?(?:facebook|messenger)\.com\/l\.php$/, ['u']),

@@ -1,0 +1,3 @@
+declare module 'eth-phishing-detect' {
+  export default function checkDomain(hostname: string): boolean;
+}

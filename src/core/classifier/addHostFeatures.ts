@@ -1,0 +1,124 @@
+import { getKeywords } from '../data/keywords';
+import { getTopLevelDomain } from '../data/topLevelDomains';
+import type { AnalyzedUrl, HostLabel } from '../rules/analysis/analyzeUrl';
+import { findSimilarName } from '../rules/analysis/protectedNames';
+import { classifyToken, countMatches, getLengthBucket, getShape, getSoundPattern } from './describeText';
+import type { FeatureVector } from './FeatureVector';
+import { measureRandomness } from './letterModel';
+import { segmentWords } from './segmentWords';
+
+const CLOUD_REGION_PATTERN = /[a-z]+-[a-z]+-\d/;
+const COUNTRY_CODE_LENGTH = 2;
+const MAX_SUBDOMAIN_LENGTH = 60;
+
+/** Coarse traits of the host. Other features are paired with them, since a linear model learns no interactions itself. */
+export interface HostTraits {
+  suffixKind: string;
+  nameRandomness: number;
+  hasSubdomain: boolean;
+}
+
+function getSuffixKind({ url, siteKind, hasAbusedTopLevelDomain }: AnalyzedUrl): string {
+  if (siteKind !== 'unlisted') return siteKind;
+  if (hasAbusedTopLevelDomain) return 'abused';
+  const topLevelDomain = getTopLevelDomain(url.hostname);
+  if (topLevelDomain === 'com') return 'com';
+  return topLevelDomain.length === COUNTRY_CODE_LENGTH ? 'country' : 'generic';
+}
+
+function addWordFeatures(features: FeatureVector, text: string): number {
+  const { words, coverage } = segmentWords(text);
+  features.addWords('hostWord', words, 0.5);
+  features.addWords('word', words, 0.5);
+  return Math.round(coverage * 5);
+}
+
+function addNameFeatures(features: FeatureVector, name: string, suffix: string, traits: HostTraits): void {
+  const { suffixKind, nameRandomness } = traits;
+  const randomness = measureRandomness(name);
+  const bits = Math.min(Math.round(randomness), 9);
+  const length = getLengthBucket(name);
+  const shape = getShape(name);
+  const coverage = addWordFeatures(features, name);
+  features.addNgrams('name', `^${name}$`, [2, 5], 1.1);
+  features.addNgrams('nameSound', `^${getSoundPattern(name)}$`, [3, 6], 0.7);
+  features.addFeature('nameRandomness', randomness / 4);
+  features.addCategories([
+    `nameBits,length:${bits},${length}`,
+    `nameBits,suffixKind:${bits},${suffixKind}`,
+    `nameBits,suffix:${nameRandomness},${suffix}`,
+    `nameLength,suffixKind:${length},${suffixKind}`,
+    `nameShape:${shape}`,
+    `nameShape,suffixKind:${shape},${suffixKind}`,
+    `nameDigits:${countMatches(name, /\d/g, 6)}`,
+    `nameCoverage,suffixKind:${coverage},${suffixKind}`,
+    `nameCoverage,length:${coverage},${length}`,
+    `nameCoverage,bits:${coverage},${bits}`,
+    `nameStems,suffixKind:${countMatches(name, getKeywords().stemPattern, 2)},${suffixKind}`,
+    `nameStems:${countMatches(name, getKeywords().stemPattern, 2)}`,
+  ]);
+}
+
+function addSubdomainFeatures(features: FeatureVector, subdomain: string, traits: HostTraits): void {
+  const tokenClass = classifyToken(subdomain);
+  features.addCategories([
+    `subdomainClass,suffixKind:${tokenClass},${traits.suffixKind}`,
+    `subdomainClass,nameBits:${tokenClass},${traits.nameRandomness}`,
+  ]);
+  if (subdomain === '') return;
+  const length = getLengthBucket(subdomain);
+  const coverage = addWordFeatures(features, subdomain);
+  features.addNgrams('subdomain', `^${subdomain.replace(/\d/g, '0')}$`, [3, 5], 0.8);
+  features.addCategories([
+    `subdomainDepth:${countMatches(subdomain, /\./g, 3)}`,
+    `subdomainBits,length:${Math.round(measureRandomness(subdomain))},${length}`,
+    `subdomainCoverage,length:${coverage},${Math.floor(length / 2)}`,
+    `subdomainStems:${countMatches(subdomain, getKeywords().stemPattern, 2)}`,
+  ]);
+}
+
+/** Signs that are too weak for a rule, such as an ambiguous brand name or a distant misspelling. */
+function listLabelSigns({ text, tokens, brandMention }: HostLabel): string[] {
+  const { all, credential } = getKeywords();
+  const signs = tokens.flatMap((token) => {
+    if (all.has(token)) return `keyword,${credential.has(token)},${tokens.length > 1}`;
+    return findSimilarName(token)?.name.isBrand ? 'similarName' : [];
+  });
+  if (!brandMention) return signs;
+  return [
+    ...signs,
+    `brand,${brandMention.name.isAmbiguous}`,
+    `brand,${brandMention.name.isAmbiguous},${brandMention.text === text}`,
+  ];
+}
+
+export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): HostTraits {
+  const name = link.siteLabel?.text ?? '';
+  const subdomainLabels = link.labels.filter((label) => label.isSubdomain);
+  const subdomain = subdomainLabels
+    .map((label) => label.text)
+    .join('.')
+    .slice(0, MAX_SUBDOMAIN_LENGTH);
+  const suffix = link.suffix.replace(CLOUD_REGION_PATTERN, '');
+  const suffixKind = getSuffixKind(link);
+  const traits = {
+    suffixKind,
+    nameRandomness: Math.min(Math.floor(measureRandomness(name) / 2), 4),
+    hasSubdomain: subdomain !== '',
+  };
+
+  features.addFeature(`suffix:${suffix}`, 1);
+  features.addCategories([
+    `suffixKind:${suffixKind}`,
+    `topLevelDomain:${getTopLevelDomain(suffix)},${suffixKind}`,
+  ]);
+  addNameFeatures(features, name, suffix, traits);
+  addSubdomainFeatures(features, subdomain, traits);
+  for (const label of link.labels) {
+    for (const sign of listLabelSigns(label)) {
+      features.addCategories([`sign:${sign},${label.isSubdomain}`, `sign,suffixKind:${sign},${suffixKind}`]);
+    }
+  }
+  if (link.lookalike || link.embeddedDomain) features.addCategories(['imitation']);
+  return traits;
+}

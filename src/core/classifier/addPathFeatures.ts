@@ -1,0 +1,86 @@
+import { getKeywords } from '../data/keywords';
+import { findBrandName } from '../rules/analysis/findBrandMention';
+import type { ParsedUrl } from '../url/ParsedUrl';
+import type { HostTraits } from './addHostFeatures';
+import { classifyToken, countMatches } from './describeText';
+import type { FeatureVector } from './FeatureVector';
+import { segmentWords } from './segmentWords';
+
+const MAX_PATH_LENGTH = 100;
+const MAX_SEGMENT_COUNT = 6;
+const MAX_SEGMENTED_LENGTH = 30;
+const MAX_QUERY_LENGTH = 120;
+const MAX_PARAMETER_COUNT = 4;
+
+function addPathShapeFeatures(
+  features: FeatureVector,
+  path: string,
+  hasQuery: boolean,
+  traits: HostTraits,
+): void {
+  const segments = path.split('/').filter(Boolean).slice(0, MAX_SEGMENT_COUNT);
+  const segmentClasses = segments.map(classifyToken);
+  const shape = `${segmentClasses.slice(0, 2).join('/')},${segments.length > 2}`;
+  const start = `${segmentClasses[0]},${segments.length > 1}`;
+  const { coverage } = segmentWords(segments.join('/').slice(0, MAX_SEGMENTED_LENGTH).toLowerCase());
+  features.addCategories([
+    `pathShape:${shape}`,
+    `pathShape,ending:${shape},${path.endsWith('/')},${hasQuery}`,
+    `pathStart,suffixKind:${start},${traits.suffixKind}`,
+    `pathStart,nameBits:${start},${traits.nameRandomness}`,
+    `pathStart,subdomain:${start},${traits.hasSubdomain}`,
+    `pathDepth:${segments.length}`,
+    `pathCoverage,depth:${Math.round(coverage * 5)},${Math.min(segments.length, 3)}`,
+    ...[...new Set(segmentClasses)].map((segmentClass) => `segmentClass:${segmentClass}`),
+  ]);
+}
+
+function addPathTextFeatures(features: FeatureVector, path: string): void {
+  const text = path.toLowerCase().replace(/\d/g, '0');
+  const words = text.match(/[a-z]{2,}/g) ?? [];
+  // Articles name brands and lures too, but in a slug of many words.
+  const slugLength = countMatches(text, /[a-z]{2}[-_][a-z]/g, 6);
+  const isSlug = slugLength > 2;
+  features.addNgrams('path', `${text}$`, [3, 5], 1);
+  features.addWords('pathWord', words, 0.8);
+  features.addWords('word', words, 0.5);
+  features.addCategories([
+    `pathSlug:${slugLength}`,
+    `pathExtension:${/\.([a-z]{2,5})$/.exec(text)?.[1]}`,
+    `pathStems:${countMatches(text, getKeywords().stemPattern, 3)},${isSlug}`,
+  ]);
+  const brandNames = words.flatMap((word) => findBrandName(word) ?? []);
+  if (brandNames.length > 0) {
+    features.addCategories([`pathBrand:${brandNames.every((name) => name.isAmbiguous)},${isSlug}`]);
+  }
+}
+
+/** Values are reduced to their class: they are mostly tokens, and differ in every link. */
+function addQueryFeatures(features: FeatureVector, search: string, hasPath: boolean): void {
+  // Links copied from HTML keep "&amp;", which reveals the source of a link and not its nature.
+  const pairs = search
+    .slice(1, MAX_QUERY_LENGTH)
+    .split(/&(?:amp;)*/, MAX_PARAMETER_COUNT)
+    .map((pair) => pair.split('='));
+  const valueClasses = pairs.map(
+    ([name = '', value]) => `${classifyToken(value ?? name)},${value === undefined},${hasPath}`,
+  );
+  features.addCategories([`query:${hasPath}`]);
+  features.addWords(
+    'queryName',
+    pairs.map(([name = '']) => name.toLowerCase()),
+    0.5,
+  );
+  features.addWords('queryValue', valueClasses, 0.5);
+}
+
+export function addPathFeatures(
+  features: FeatureVector,
+  { pathname, search }: ParsedUrl,
+  traits: HostTraits,
+): void {
+  const path = pathname.slice(0, MAX_PATH_LENGTH);
+  addPathShapeFeatures(features, path, search !== '', traits);
+  if (path !== '/') addPathTextFeatures(features, path);
+  if (search !== '') addQueryFeatures(features, search, path !== '/');
+}
