@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { respondWith, respondWithText } from '../server/responses';
 import { CHECK_7_FILE, importText, listEntryValues } from '../support/iocLists';
 import {
@@ -48,6 +48,12 @@ async function pickFile(name, content) {
   await openAddMenu('Import file');
 }
 
+/** A refresh reports progress in the microtasks after the press, which must run inside `act`. */
+async function pressAndSettle(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
+
 function listLists() {
   return getDevice().services.iocLists.listLists();
 }
@@ -85,7 +91,7 @@ test('check 8: a feed that returns 500 fails and keeps its old entries', async (
   await openFeedSources('old.test');
   getDevice().server.setRoute('/list', respondWith(500, {}));
 
-  await press(/^Refresh now/);
+  await pressAndSettle(/^Refresh now/);
 
   expect(await screen.findByText(/HTTP 500/)).toBeOnTheScreen();
   expect((await getDevice().services.feeds.listFeeds())[0].feed.lastStatus).toBe('failed');
@@ -268,7 +274,7 @@ describe('feeds', () => {
     await openAddMenu('Add feed');
 
     await typeInto('Feed address', 'feed.test/feeds/plain.txt');
-    await press('Add and fetch');
+    await pressAndSettle('Add and fetch');
 
     expect(await screen.findByText('3 entries · Plain (detected)')).toBeOnTheScreen();
   });
@@ -285,9 +291,9 @@ describe('feeds', () => {
   test('a stalled refresh can be stopped', async () => {
     await openFeedSources('old.test');
     getDevice().server.setRoute('/list', () => undefined);
-    await press(/^Refresh now/);
+    await pressAndSettle(/^Refresh now/);
 
-    await press('Stop refreshing Phishing');
+    await pressAndSettle('Stop refreshing Phishing');
 
     expect(await screen.findByText('Refreshed · Just now')).toBeOnTheScreen();
   });

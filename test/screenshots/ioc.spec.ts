@@ -175,7 +175,7 @@ test('feeds', async ({ page, openApp, capture, server }) => {
   await pressButton(page, 'Stop refreshing Phishing feed');
   await addFeed(page, 'Team feed', 'https://soc.example/iocs.json', 0);
   await goOffline(page);
-  await page.getByText('Team feed').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Team feed/ }).scrollIntoViewIfNeeded();
   await capture('ioc-feeds-offline');
 
   await page.evaluate((id) => window.previewDevice.services.iocLists.setListEnabled(id, false), listId);

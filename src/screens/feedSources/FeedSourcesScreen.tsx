@@ -19,7 +19,7 @@ export function FeedSourcesScreen(): ReactElement {
   return (
     <ScrollScreen
       title="Feed sources"
-      subtitle="Fetched only when you ask."
+      subtitle="Fetched when you ask."
       hasBackButton
       banner={<OfflineBanner consequence="Feeds can’t be refreshed." />}
       actions={
@@ -31,7 +31,7 @@ export function FeedSourcesScreen(): ReactElement {
         <EmptyState
           icon="logo-rss"
           title="No feeds yet"
-          message="A feed is a list of dangerous links that someone publishes online, such as URLhaus, PhishTank or your security team. Add its address, and refresh it whenever you like."
+          message="A feed is a list of dangerous links published online, for example by URLhaus, PhishTank or your security team."
         >
           <Button label="Add feed" icon="add" onPress={() => setSheet({})} />
         </EmptyState>

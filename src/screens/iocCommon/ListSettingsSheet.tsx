@@ -24,6 +24,7 @@ export function ListSettingsSheet({ list, onClose, onDeleted }: ListSettingsShee
       <FormTextField
         control={control}
         name="name"
+        isWrapping
         label="List name"
         enterKeyHint="done"
         onSubmitEditing={() => submit()}

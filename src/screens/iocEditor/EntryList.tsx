@@ -47,7 +47,7 @@ export function EntryList({
         icon="search"
         tone="neutral"
         title="No matching entries"
-        message="Try a shorter search, such as the domain alone."
+        message="Try a shorter search or another type."
       >
         <Button label="Show all entries" variant="secondary" onPress={onClearFilter} />
       </EmptyState>

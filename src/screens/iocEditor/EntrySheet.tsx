@@ -39,7 +39,7 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
   });
   const [value, chosenType] = useWatch({ control, name: ['value', 'type'] });
   const indicator = useMemo(() => findIndicator(value, chosenType), [value, chosenType]);
-  const shownType = chosenType ?? indicator?.type ?? 'domain';
+  const shownType = chosenType ?? indicator?.type;
 
   const chooseType = (type: IocType): void => {
     setValue('type', type);
@@ -79,12 +79,12 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
         enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
-      <ChoiceField
+      <ChoiceField<IocType | 'unknown'>
         label="Type"
         options={TYPE_OPTIONS}
-        value={shownType}
-        hint={chosenType || indicator ? TYPE_HINTS[shownType] : 'Detected as you type. You can change it.'}
-        onChange={chooseType}
+        value={shownType ?? 'unknown'}
+        hint={shownType ? TYPE_HINTS[shownType] : 'Detected as you type. You can change it.'}
+        onChange={(type) => type !== 'unknown' && chooseType(type)}
       />
       <FormTextField
         control={control}

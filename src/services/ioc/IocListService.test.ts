@@ -61,6 +61,10 @@ test('a blank list name is refused', async () => {
   await expect(iocLists.createList('  ')).rejects.toThrow('Give the list a name.');
 });
 
+test('several pasted lines are refused, not joined into one URL', async () => {
+  await expect(addEntry('https://a.test/x\nhttps://b.test/y')).rejects.toThrow('one value at a time');
+});
+
 test('an invalid regex is refused', async () => {
   await expect(iocLists.addEntry(list.id, { type: 'regex', value: '(', note: '' })).rejects.toThrow(/regex/);
 });

@@ -21,7 +21,7 @@ export const iocEntrySchema = z
   .object({
     /** Null infers the type from `value`. */
     type: z.enum(IOC_TYPES).nullable(),
-    value: z.string(),
+    value: z.string().trim().regex(/^.*$/, 'Enter one value at a time. To add many, import a file.'),
     note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
   })
   .transform(({ type, value, note }, context) => {
