@@ -105,6 +105,7 @@ export class PreviewDevice {
           const isAllowed = window.confirm('Android settings: allow Pretap to show notifications?');
           this.setAlertPermission(isAllowed ? 'granted' : 'blocked');
         },
+        setAppearance: () => undefined,
         playHaptic: () => undefined,
       },
     };

@@ -26,9 +26,8 @@ export async function loadSampleData(device: PreviewDevice): Promise<void> {
   async function scanLink(link: string, kind: ScanKind, trigger: ScanTrigger = 'manual'): Promise<void> {
     const url = normalizeUrl(link);
     if (!url) throw new Error(`Sample link is invalid: ${link}`);
-    await (kind === 'static'
-      ? services.scans.runStaticScan(url, { trigger })
-      : services.scans.startFullScan(url, { trigger }));
+    if (kind === 'static') await services.scans.runStaticScan(url, { trigger });
+    else await services.scans.startFullScan(url, { trigger });
   }
 
   await device.turnShieldOn();

@@ -4,7 +4,7 @@ import { splitUrlForDisplay } from '../core/url/displayUrl';
 import type { ParsedUrl } from '../core/url/ParsedUrl';
 import { AppText } from './AppText';
 
-/** A link's host on one line. A long one loses its subdomain first, from the left, so its real domain shows. */
+/** A link's host. A long one loses its subdomain from the left. The real domain is never cut: it wraps. */
 export function HostText({ url }: { url: ParsedUrl }): ReactElement {
   const { subdomain, domain } = splitUrlForDisplay(url);
   return (
@@ -14,7 +14,7 @@ export function HostText({ url }: { url: ParsedUrl }): ReactElement {
           {subdomain}
         </AppText>
       )}
-      <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="head" style={styles.domain}>
+      <AppText variant="bodyStrong" style={styles.domain}>
         {domain}
       </AppText>
     </View>

@@ -15,6 +15,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. It is part of the row's target, so it holds no control. */
   trailing?: ReactNode;
+  /** Beside the texts, or under them where they would get too narrow. Replaces the chevron. */
+  badge?: ReactNode;
   /** A control with its own target, after the row. */
   control?: ReactNode;
   onPress?(): void;
@@ -27,6 +29,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  badge,
   control,
   onPress,
   ...touchableProps
@@ -36,17 +39,20 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
-        {typeof title === 'string' ? <AppText variant="bodyStrong">{title}</AppText> : title}
-        {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        ) : (
-          subtitle
-        )}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {typeof title === 'string' ? <AppText variant="bodyStrong">{title}</AppText> : title}
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {badge}
       </View>
-      {trailing ?? (onPress && !control && <Icon name="chevron-forward" size={18} />)}
+      {trailing ?? (onPress && !control && !badge && <Icon name="chevron-forward" size={18} />)}
     </>
   );
   return (
@@ -75,5 +81,13 @@ const useStyles = createStyles((colors) => ({
     minHeight: 56,
   },
   rowBeforeControl: { paddingRight: spacing.sm },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 }));

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createStyles, radius, spacing, typography, useColors } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing, typography, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -109,9 +109,10 @@ const useStyles = createStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 50,
-    maxHeight: 132,
-    paddingVertical: 14,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 144,
+    marginVertical: 2,
+    paddingVertical: 13,
     paddingLeft: 0,
     paddingRight: spacing.xs,
     color: colors.text,

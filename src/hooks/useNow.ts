@@ -1,15 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
 const TICK_INTERVAL_MS = 30_000;
 
-/** The current time, updated often enough for labels such as "4 min ago". */
+/** The current time, for labels such as "4 min ago". As a query, it also updates with the data that it labels. */
 export function useNow(): number {
   const { clock } = useServices().context;
-  const [now, setNow] = useState(() => clock.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return now;
+  const readClock = (): number => clock.now();
+  return useQuery({
+    queryKey: ['now'],
+    queryFn: readClock,
+    initialData: readClock,
+    refetchInterval: TICK_INTERVAL_MS,
+    gcTime: 0,
+  }).data;
 }

@@ -10,7 +10,7 @@ export interface Alert {
   scanId: string | null;
 }
 
-/** `blocked`: the user refused, or switched the app's or the channel's notifications off. */
+/** `undetermined`: the system would still ask the user. `blocked`: only the system settings can allow alerts. */
 export type AlertPermission = 'granted' | 'undetermined' | 'blocked';
 
 export interface AlertPresenter {

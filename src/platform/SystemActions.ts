@@ -1,3 +1,5 @@
+import type { Appearance } from '../core/model/settings';
+
 export interface SystemActions {
   readClipboard(): Promise<string>;
   writeClipboard(text: string): Promise<void>;
@@ -6,5 +8,7 @@ export interface SystemActions {
   shareText(text: string): Promise<void>;
   /** Opens Pretap's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Makes the keyboard, the navigation bar and system dialogs match the app. */
+  setAppearance(appearance: Appearance): void;
   playHaptic(kind: 'selection' | 'success' | 'warning' | 'error'): void;
 }

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useQueryRefresh } from '../hooks/useQueryRefresh';
 import { useSettings } from '../hooks/useSettings';
 import { useStartup } from '../hooks/useStartup';
+import { useSystemActions } from '../hooks/useSystemActions';
 import { StartupFailureScreen } from '../screens/failure/StartupFailureScreen';
 import { FONT_SOURCES } from '../theme/fonts';
 import { AppearanceContext } from '../theme/ThemeContext';
@@ -20,6 +21,10 @@ export function RootLayout(): ReactElement | null {
   const settings = useSettings();
   useQueryRefresh();
 
+  const systemActions = useSystemActions();
+  const appearance = settings.data?.appearance ?? 'system';
+  useEffect(() => systemActions.setAppearance(appearance), [systemActions, appearance]);
+
   const isReady = (areFontsLoaded || fontError !== null) && startup.isFetched && settings.isFetched;
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -27,7 +32,7 @@ export function RootLayout(): ReactElement | null {
   if (!isReady) return null;
 
   return (
-    <AppearanceContext value={settings.data?.appearance ?? 'system'}>
+    <AppearanceContext value={appearance}>
       <GestureHandlerRootView style={styles.root}>
         <StatusBar style="light" />
         {startup.isSuccess && settings.data ? (

@@ -6,6 +6,7 @@ test('home', async ({ page, openApp, capture }) => {
 
   await page.evaluate(() => window.previewDevice.loadSampleData());
   await expect(page.getByText('paypa1-login.example')).toBeVisible();
+  await expect(page.getByText('Checking…')).toBeHidden();
   await capture('home');
 
   await page.evaluate(() => window.previewDevice.standIns.networkMonitor.setNetwork('offline'));

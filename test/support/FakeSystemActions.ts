@@ -26,5 +26,7 @@ export class FakeSystemActions implements SystemActions {
     this.appSettingsOpenCount += 1;
   }
 
+  setAppearance(): void {}
+
   playHaptic(): void {}
 }

@@ -1,7 +1,7 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import type { SystemActions } from '../SystemActions';
 
 const WEB_URL_PATTERN = /^https?:\/\//;
@@ -30,6 +30,9 @@ export const deviceSystemActions: SystemActions = {
   },
 
   openAppSettings: () => openSettings(),
+
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 
   playHaptic(kind) {
     const feedback = kind === 'selection' ? selectionAsync() : notificationAsync(FEEDBACK_TYPES[kind]);

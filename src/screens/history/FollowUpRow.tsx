@@ -10,12 +10,18 @@ import { createStyles, radius, spacing } from '../../theme';
 const PENDING_LABELS = { queued: 'Waiting', running: 'Running', failed: 'Didn’t finish' };
 
 /** The dynamic scan that is linked to the shield alert above it. */
-export function FollowUpRow({ followUp }: { followUp: ScanOutline }): ReactElement {
+export function FollowUpRow({
+  followUp,
+  isDisabled,
+}: {
+  followUp: ScanOutline;
+  isDisabled: boolean;
+}): ReactElement {
   const styles = useStyles();
   const outcome =
     followUp.status === 'done' ? VERDICT_LABELS[followUp.verdict] : PENDING_LABELS[followUp.status];
   return (
-    <Touchable onPress={() => router.push(`/scan/${followUp.id}`)} style={styles.row}>
+    <Touchable disabled={isDisabled} onPress={() => router.push(`/scan/${followUp.id}`)} style={styles.row}>
       <Icon name="return-down-forward" size={16} />
       <AppText variant="caption" color="secondaryText" style={styles.label}>
         Follow-up scan · {outcome}

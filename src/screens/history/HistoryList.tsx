@@ -38,10 +38,21 @@ export function HistoryList({ entries, onEndReached }: HistoryListProps): ReactE
         )}
         <CardSegment isFirst={isFirst} isLast={dayLabel !== getDayLabel(entries[index + 1])}>
           {/* The key keeps a recycled row from inheriting another entry's swipe. */}
-          <SwipeToDelete key={entry.id} onDelete={deleteEntry}>
-            <HistoryRow entry={entry} timeLabel={formatClockTime(entry.at)} onDelete={deleteEntry} />
-            {entry.followUp && <FollowUpRow followUp={entry.followUp} />}
-          </SwipeToDelete>
+          <SwipeToDelete
+            key={entry.id}
+            onDelete={deleteEntry}
+            renderContent={(isOpen) => (
+              <>
+                <HistoryRow
+                  entry={entry}
+                  timeLabel={formatClockTime(entry.at)}
+                  isDisabled={isOpen}
+                  onDelete={deleteEntry}
+                />
+                {entry.followUp && <FollowUpRow followUp={entry.followUp} isDisabled={isOpen} />}
+              </>
+            )}
+          />
         </CardSegment>
       </View>
     );

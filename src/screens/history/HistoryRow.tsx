@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { HostText } from '../../components/HostText';
@@ -11,12 +10,14 @@ import { isScanEvent, type HistoryEntry } from '../../core/model/history';
 import { VERDICT_LABELS } from '../../core/text/verdictLabels';
 import { parseUrl } from '../../core/url/parseUrl';
 import { useAppLabel } from '../../hooks/useAppLabel';
-import { spacing } from '../../theme';
 import { HISTORY_KIND_STYLES } from './historyKinds';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
   timeLabel: string;
+  /** Shortens the subtitle to leave room for a relative time. */
+  isCompact?: boolean;
+  isDisabled?: boolean;
   /** Offered to screen readers, which cannot swipe the row. */
   onDelete?(): void;
 }
@@ -29,11 +30,18 @@ function describeAction({ kind, scan, detail }: HistoryEntry): string | null {
   return scan?.kind === 'dynamic' ? 'Full scan' : 'Static scan';
 }
 
-export function HistoryRow({ entry, timeLabel, onDelete }: HistoryRowProps): ReactElement {
+export function HistoryRow({
+  entry,
+  timeLabel,
+  isCompact,
+  isDisabled,
+  onDelete,
+}: HistoryRowProps): ReactElement {
   const { kind, scan, summary } = entry;
   const url = isScanEvent(entry) ? parseUrl(summary) : null;
   const appLabel = useAppLabel(kind === 'shield_alert' ? (scan?.sourceApp ?? null) : null);
-  const subtitle = [describeAction(entry), appLabel, timeLabel].filter(Boolean).join(' · ');
+  const action = isCompact && kind === 'shield_alert' ? 'Shield' : describeAction(entry);
+  const subtitle = [action, appLabel, timeLabel].filter(Boolean).join(' · ');
   const isChecking = scan?.status === 'running' && entry.verdict === 'unknown';
   const verdict = isChecking ? null : entry.verdict;
   const verdictStyle = verdict && VERDICT_STYLES[verdict];
@@ -48,37 +56,22 @@ export function HistoryRow({ entry, timeLabel, onDelete }: HistoryRowProps): Rea
       accessibilityActions={onDelete && [{ name: 'delete', label: 'Delete' }]}
       onAccessibilityAction={onDelete}
       onPress={() => router.push(`/${url ? 'scan' : 'lists'}/${entry.refId}`)}
-      trailing={url ? false : undefined}
+      disabled={isDisabled}
       title={
-        <View style={styles.content}>
-          <View style={styles.texts}>
-            {url ? (
-              <HostText url={url} />
-            ) : (
-              <AppText variant="bodyStrong" numberOfLines={2}>
-                {summary}
-              </AppText>
-            )}
-            <AppText variant="caption" color="secondaryText" numberOfLines={3}>
-              {subtitle}
-            </AppText>
-          </View>
-          {isChecking && <Badge label="Checking…" />}
-          {verdict && <VerdictBadge verdict={verdict} />}
-        </View>
+        url ? (
+          <HostText url={url} />
+        ) : (
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {summary}
+          </AppText>
+        )
       }
+      subtitle={
+        <AppText variant="caption" color="secondaryText" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      }
+      badge={isChecking ? <Badge label="Checking…" /> : verdict && <VerdictBadge verdict={verdict} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  // Below this width the badge moves to its own line, and the host keeps the room.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-});

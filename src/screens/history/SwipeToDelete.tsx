@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { createStyles } from '../../theme';
 
 interface SwipeToDeleteProps {
-  children: ReactNode;
+  /** While the row is open, a tap closes it, so the content should not respond. */
+  renderContent(isOpen: boolean): ReactNode;
   onDelete(): void;
 }
 
 /** Swiping left uncovers a delete button. Screen readers use the row's own delete action in its place. */
-export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ renderContent, onDelete }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -26,14 +26,13 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
         </Touchable>
       )}
     >
-      {/* A tap on a swiped row closes it, and does not open the entry. */}
-      <View style={isOpen && styles.untouchable}>{children}</View>
+      {renderContent(isOpen)}
     </Swipeable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   content: { backgroundColor: colors.card },
-  untouchable: { pointerEvents: 'none' },
+
   action: { width: 84, alignItems: 'center', backgroundColor: colors.tones.malicious.solid },
 }));

@@ -18,7 +18,9 @@ export function HomeScreen(): ReactElement {
           <AppText variant="display" color="onSolid" maxFontSizeMultiplier={1.5}>
             Not sure about a link?
           </AppText>
-          <AppText color="onSolid">Check it before you tap it.</AppText>
+          <AppText color="onSolid" maxFontSizeMultiplier={1.5}>
+            Check it before you tap it.
+          </AppText>
         </View>
       }
     >

@@ -55,7 +55,7 @@ function LinkOption({ url, onPress }: { url: ParsedUrl; onPress(): void }): Reac
           {splitUrlForDisplay(url).rest}
         </AppText>
       }
-      trailing={warning && <VerdictBadge verdict={warning} />}
+      badge={warning && <VerdictBadge verdict={warning} />}
       onPress={onPress}
     />
   );

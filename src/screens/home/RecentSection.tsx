@@ -18,7 +18,7 @@ export function RecentSection(): ReactElement {
     <Section title="Recent" action={{ label: 'See all', onPress: () => router.navigate('/history') }}>
       <RowCard>
         {entries.data.map((entry) => (
-          <HistoryRow key={entry.id} entry={entry} timeLabel={formatRelativeTime(entry.at, now)} />
+          <HistoryRow key={entry.id} entry={entry} isCompact timeLabel={formatRelativeTime(entry.at, now)} />
         ))}
       </RowCard>
     </Section>

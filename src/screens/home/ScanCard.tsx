@@ -15,8 +15,9 @@ import { useSystemActions } from '../../hooks/useSystemActions';
 import { createStyles, radius, spacing } from '../../theme';
 import { useTextScan } from './useTextScan';
 
-const SINGLE_LINE_LENGTH = 22;
-const MAX_LINE_COUNT = 3;
+/** About how many characters fit on one line of the field. */
+const LINE_LENGTH = 26;
+const MAX_LINE_COUNT = 5;
 
 export function ScanCard(): ReactElement {
   const styles = useStyles();
@@ -57,7 +58,8 @@ export function ScanCard(): ReactElement {
         onChangeText={changeText}
         errorMessage={errorMessage}
         multiline
-        numberOfLines={text.length > SINGLE_LINE_LENGTH ? MAX_LINE_COUNT : 1}
+        maxFontSizeMultiplier={1.4}
+        numberOfLines={Math.min(Math.ceil(text.length / LINE_LENGTH) || 1, MAX_LINE_COUNT)}
         inputMode="url"
         enterKeyHint="go"
         submitBehavior="blurAndSubmit"
