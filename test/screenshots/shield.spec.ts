@@ -156,6 +156,7 @@ test('follow-up states', async ({ page, openApp, capture }) => {
   await openApp();
   await enableShield(page);
   await openWarning(page, 'http://203.0.113.7/stalled');
+  await expect(page.getByText('Follow-up is running')).toBeVisible();
   await capture('shield-result-running');
 
   await page.evaluate(() =>
@@ -175,4 +176,22 @@ test('follow-up states', async ({ page, openApp, capture }) => {
   });
   await openWarning(page, 'http://203.0.113.8/landing');
   await capture('shield-result-waiting');
+});
+
+test('failing follow-up', async ({ page, openApp, capture, server }) => {
+  server.setRoute('/gone', (request) => request.socket.destroy());
+  await openApp();
+  await enableShield(page);
+  await openWarning(page, 'http://203.0.113.7/gone');
+  await expect(page.getByText('Follow-up will try again')).toBeVisible();
+  await capture('shield-result-retrying');
+
+  await page.evaluate(async () => {
+    for (let retryIndex = 0; retryIndex < 2; retryIndex += 1) {
+      window.previewDevice.standIns.clock.advanceBy(15 * 60_000);
+      await window.previewDevice.services.shield.runBackgroundTask();
+    }
+  });
+  await expect(page.getByText('Follow-up didn’t finish')).toBeVisible();
+  await capture('shield-result-failed');
 });

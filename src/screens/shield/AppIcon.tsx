@@ -15,7 +15,7 @@ export function AppIcon({ packageName, label }: InstalledApp): ReactElement {
   const [initial = ''] = label;
   return (
     <View aria-hidden style={[styles.icon, styles.initial]}>
-      <AppText variant="heading" color="primary" allowFontScaling={false}>
+      <AppText variant="heading" color="primary" maxFontSizeMultiplier={1}>
         {initial.toUpperCase()}
       </AppText>
     </View>

@@ -17,7 +17,7 @@ interface Problem {
 
 const PROBLEMS: Partial<Record<ShieldState, Problem>> = {
   needsAccess: {
-    title: 'One step left',
+    title: 'Almost there',
     message: 'Allow notification access for Pretap in Android’s settings. Your messages are never kept.',
     actionLabel: 'Grant access',
     actionName: 'requestAccess',

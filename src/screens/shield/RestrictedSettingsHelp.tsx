@@ -26,7 +26,7 @@ export function RestrictedSettingsHelp({ style }: { style?: StyleProp<ViewStyle>
       <BottomSheet
         isVisible={isSheetVisible}
         title="Restricted setting"
-        subtitle="If Pretap didn’t come from an app store, Android greys out the switch until you unlock it. The three dots appear only after you’ve tried the switch once."
+        subtitle="If Pretap didn’t come from an app store, Android greys out the switch until you unlock it. Try the switch once first, then:"
         onClose={() => setIsSheetVisible(false)}
       >
         <NumberedSteps steps={STEPS} />

@@ -36,6 +36,17 @@ export function WeekChart({ week }: { week: WeekActivity }): ReactElement {
         {days.map((day, index) => (
           <DayColumn key={index} day={day} scaleCount={scaleCount} isToday={index === days.length - 1} />
         ))}
+        {checkedCount + warningCount === 0 && (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            isCentered
+            maxFontSizeMultiplier={1.3}
+            style={styles.emptyText}
+          >
+            No links have arrived this week.
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -110,5 +121,6 @@ const useStyles = createStyles((colors) => ({
   segment: { borderRadius: MIN_SEGMENT_HEIGHT },
   checkedFill: { backgroundColor: colors.tones.primary.solid },
   warningFill: { backgroundColor: colors.tones.malicious.text },
+  emptyText: { position: 'absolute', top: spacing.md, left: 0, right: 0 },
   emptySegment: { height: MIN_SEGMENT_HEIGHT, backgroundColor: colors.border },
 }));

@@ -20,7 +20,7 @@ export function AccessStep(): ReactElement {
     <SetupStep
       stepNumber={2}
       title="Let Pretap see notifications"
-      message="It’s how links are found in time."
+      message="That’s where it spots a risky link, before you have a chance to tap it."
       footer={
         <>
           <Button label="Grant access" onPress={requestAccess} />
@@ -35,7 +35,7 @@ export function AccessStep(): ReactElement {
       <Notice
         icon="lock-closed"
         title="Expect a stern warning"
-        message="Android says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can take the access back at any time."
+        message="Android says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can undo this any time."
       />
     </SetupStep>
   );

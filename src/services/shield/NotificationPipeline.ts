@@ -10,6 +10,8 @@ import type { ShieldStore } from './ShieldStore';
 export class NotificationPipeline {
   /** One notification at a time, so that a burst's first alert does not wait for all the others' checks. */
   private readonly mutex = new Mutex();
+  private pendingCount = 0;
+  private hasNewJobs = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -19,14 +21,21 @@ export class NotificationPipeline {
   ) {}
 
   /** Resolves when the notification's alerts are presented; follow-ups continue. Never rejects. */
-  readonly handleNotification = (notification: IncomingNotification): Promise<void> =>
-    this.mutex.runExclusive(() => this.checkNotification(notification)).catch(this.recordFailure);
+  readonly handleNotification = async (notification: IncomingNotification): Promise<void> => {
+    this.pendingCount += 1;
+    await this.mutex.runExclusive(() => this.checkNotification(notification)).catch(this.recordFailure);
+    this.pendingCount -= 1;
+    // Jobs start after a burst, so that they do not compete with the alerts that are still to come.
+    if (this.pendingCount > 0 || !this.hasNewJobs) return;
+    this.hasNewJobs = false;
+    void this.queue.dispatchJobs();
+  };
 
   private async checkNotification({ sourceApp, title, text }: IncomingNotification): Promise<void> {
     if (!this.isWatched(sourceApp)) return;
     for (const url of extractUrls(`${title}\n${text}`)) {
       const hasNewJob = await this.checker.checkLink(url, sourceApp).catch(this.recordFailure);
-      if (hasNewJob) void this.queue.dispatchJobs();
+      if (hasNewJob) this.hasNewJobs = true;
     }
   }
 

@@ -28,7 +28,7 @@ export function AlreadyOpenedSheet({ isVisible, findings, onClose }: AlreadyOpen
   return (
     <BottomSheet
       isVisible={isVisible}
-      title="What did you do?"
+      title="What happened?"
       subtitle="Just opening a link rarely does harm. Pick what fits to see your next steps."
       onClose={onClose}
     >

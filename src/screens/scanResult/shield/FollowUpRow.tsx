@@ -19,11 +19,11 @@ function describeFollowUp(state: FollowUpState): FollowUpText {
       return {
         icon: state.requirement === 'wifi' ? 'wifi' : 'cloud-offline',
         tone: 'neutral',
-        title: `Follow-up is waiting for ${state.requirement === 'wifi' ? 'Wi-Fi' : 'a connection'}`,
-        subtitle: 'It will start by itself.',
+        title: `Waiting for ${state.requirement === 'wifi' ? 'Wi-Fi' : 'a connection'}`,
+        subtitle: 'The follow-up will start by itself.',
       };
     case 'queued':
-      return { icon: 'time', title: 'Follow-up starts soon', subtitle: 'Other links are ahead of it.' };
+      return { icon: 'time', title: 'Follow-up starts soon', subtitle: 'Pretap will take a closer look.' };
     case 'running':
       return { icon: 'search', title: 'Follow-up is running', subtitle: 'Pretap is taking a closer look.' };
     case 'retrying':

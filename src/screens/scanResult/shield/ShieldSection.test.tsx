@@ -25,7 +25,7 @@ test('a follow-up that waits for Wi-Fi finishes while the result is open', async
   await getDevice().services.shield.setFollowUpWifiOnly(true);
   getDevice().standIns.networkMonitor.setNetwork('cellular');
   await openWarning(IP_LINK);
-  await screen.findByText('Follow-up is waiting for Wi-Fi');
+  await screen.findByText('Waiting for Wi-Fi');
 
   await act(async () => getDevice().standIns.networkMonitor.setNetwork('wifi'));
 
