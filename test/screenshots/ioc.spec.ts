@@ -54,6 +54,13 @@ async function addSampleFeeds(page, server) {
   return addFeed(page, 'Phishing feed', 'https://feeds.example/phishing.txt', 1);
 }
 
+/** Keeps the mutex for good, so that an import stays in progress while it is photographed. */
+function holdDatabase(page) {
+  return page.evaluate(
+    () => void window.previewDevice.services.context.database.read(() => new Promise(() => undefined)),
+  );
+}
+
 function goOffline(page) {
   return page.evaluate(() => window.previewDevice.standIns.networkMonitor.setNetwork('offline'));
 }
@@ -142,12 +149,20 @@ test('import', async ({ page, openApp, capture }) => {
   await expect(page.getByText('First entries')).toBeVisible();
   await capture('ioc-import-large');
 
-  // Holds the database, so that the import stays in progress while it is photographed.
-  await page.evaluate(
-    () => void window.previewDevice.services.context.database.read(() => new Promise(() => undefined)),
-  );
+  await holdDatabase(page);
   await pressButton(page, 'Import 48,003 entries');
   await capture('ioc-import-progress');
+
+  await pressButton(page, 'Back');
+  await capture('ioc-import-leave');
+});
+
+test('reading a file', async ({ page, openApp, capture }) => {
+  await openApp();
+  await navigateTo(page, '/lists/import');
+  await holdDatabase(page);
+  await chooseFile(page, () => pressButton(page, 'Choose a file'), 'campaign.txt', CHECK_7_FILE);
+  await capture('ioc-import-reading');
 });
 
 test('feeds', async ({ page, openApp, capture, server }) => {

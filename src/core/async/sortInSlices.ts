@@ -1,7 +1,7 @@
 import { TimeSlicer } from './TimeSlicer';
 
 /** How many items are sorted or merged between two looks at the clock. */
-const SLICE_LENGTH = 2000;
+const SLICE_LENGTH = 1000;
 
 /** A merge sort that yields to the event loop, for arrays that one `sort` call would block it on. */
 export async function sortInSlices<Item>(

@@ -5,7 +5,7 @@ import { useRenameList } from '../../hooks/ioc/useIocLists';
 import { DeleteListDialog } from './DeleteListDialog';
 import { ErrorNotice } from './ErrorNotice';
 import { FormSheet, SheetActions } from './FormSheet';
-import { FormTextField } from './FormTextField';
+import { ListNameField } from './ListNameField';
 import { useListNameForm } from './useListNameForm';
 
 interface ListSettingsSheetProps {
@@ -21,14 +21,7 @@ export function ListSettingsSheet({ list, onClose, onDeleted }: ListSettingsShee
   const submit = handleSubmit(({ name }) => renaming.mutate(name, { onSuccess: onClose }));
   return (
     <FormSheet title="Edit list" isDirty={formState.isDirty} onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="name"
-        isWrapping
-        label="List name"
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-      />
+      <ListNameField control={control} onSubmitEditing={() => submit()} />
       <ErrorNotice error={renaming.error} />
       <SheetActions>
         <Button label="Save name" isLoading={renaming.isPending} onPress={submit} />

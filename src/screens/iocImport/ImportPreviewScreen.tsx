@@ -13,7 +13,7 @@ import type { ImportPreview } from '../../services/ioc/IocImportService';
 import { MAX_LIST_NAME_LENGTH } from '../../services/ioc/iocInputs';
 import { showToast } from '../../store/toastStore';
 import { ErrorNotice } from '../iocCommon/ErrorNotice';
-import { FormTextField } from '../iocCommon/FormTextField';
+import { ListNameField } from '../iocCommon/ListNameField';
 import { LabelledProgress } from '../iocCommon/LabelledProgress';
 import { useListNameForm } from '../iocCommon/useListNameForm';
 import { ChooseFileButton } from './ChooseFileButton';
@@ -75,14 +75,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
       <Card isRaised>
         <ImportCounts preview={preview} />
         {hasEntries ? (
-          <FormTextField
-            control={control}
-            name="name"
-            isWrapping
-            label="List name"
-            enterKeyHint="done"
-            readOnly={mutation.isPending}
-          />
+          <ListNameField control={control} readOnly={mutation.isPending} />
         ) : (
           <Notice
             tone="suspicious"

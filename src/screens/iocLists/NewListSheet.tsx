@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useCreateList } from '../../hooks/ioc/useIocLists';
 import { ErrorNotice } from '../iocCommon/ErrorNotice';
 import { FormSheet } from '../iocCommon/FormSheet';
-import { FormTextField } from '../iocCommon/FormTextField';
+import { ListNameField } from '../iocCommon/ListNameField';
 import { useListNameForm } from '../iocCommon/useListNameForm';
 
 export function NewListSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -20,14 +20,11 @@ export function NewListSheet({ onClose }: { onClose(): void }): ReactElement {
   );
   return (
     <FormSheet title="New list" isDirty={formState.isDirty} onClose={onClose}>
-      <FormTextField
+      <ListNameField
         control={control}
-        name="name"
-        label="List name"
         placeholder="Parcel scams"
         hint="Scan results name the list that a link was found on."
         autoFocus
-        enterKeyHint="done"
         onSubmitEditing={() => submit()}
       />
       <ErrorNotice error={creation.error} />

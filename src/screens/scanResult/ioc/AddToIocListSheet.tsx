@@ -16,7 +16,7 @@ import { showToast } from '../../../store/toastStore';
 import { BroadEntryDialog } from '../../iocCommon/BroadEntryDialog';
 import { ErrorNotice } from '../../iocCommon/ErrorNotice';
 import { FormSheet } from '../../iocCommon/FormSheet';
-import { FormTextField } from '../../iocCommon/FormTextField';
+import { ListNameField } from '../../iocCommon/ListNameField';
 import { TYPE_STYLES } from '../../iocCommon/iocStyles';
 import { useListNameForm } from '../../iocCommon/useListNameForm';
 import { ListPicker } from './ListPicker';
@@ -118,13 +118,7 @@ function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisi
         />
       )}
       {listsQuery.data && !selectedList && (
-        <FormTextField
-          control={control}
-          name="name"
-          label="New list’s name"
-          enterKeyHint="done"
-          selectTextOnFocus
-        />
+        <ListNameField control={control} label="New list’s name" selectTextOnFocus />
       )}
       <ErrorNotice error={selectedList ? saving.error : creation.error} />
       <Button
