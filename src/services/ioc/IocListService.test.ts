@@ -57,6 +57,10 @@ test('a note with SQL and JSON syntax stays text', async () => {
   expect((await addEntry('bad.test', note)).note).toBe(note);
 });
 
+test('a pasted list name stays on one line', async () => {
+  expect((await iocLists.createList(' Parcel\nscams ')).name).toBe('Parcel scams');
+});
+
 test('a blank list name is refused', async () => {
   await expect(iocLists.createList('  ')).rejects.toThrow('Give the list a name.');
 });

@@ -11,7 +11,7 @@ export const MAX_LIST_NAME_LENGTH = 60;
 
 export const listNameSchema = z
   .string()
-  .trim()
+  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
   .min(1, 'Give the list a name.')
   .max(MAX_LIST_NAME_LENGTH, `Use at most ${MAX_LIST_NAME_LENGTH} characters.`);
 
