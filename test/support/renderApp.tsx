@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { PretapApp } from '../../src/shell/PretapApp';
@@ -18,7 +18,7 @@ export function setUpDevice() {
     });
   });
   afterEach(async () => {
-    cleanup();
+    await cleanupAsync();
     hideToast();
     await device.dispose();
   });
@@ -33,7 +33,7 @@ export async function renderApp(device, { isOnboarded = true } = {}) {
 }
 
 export async function restartApp(device) {
-  cleanup();
+  await cleanupAsync();
   device.restartProcess();
   await renderApp(device, { isOnboarded: false });
 }
