@@ -1,0 +1,32 @@
+import type { ComponentType } from 'react';
+import { CheckLinkIllustration } from './illustrations/CheckLinkIllustration';
+import { PrivacyIllustration } from './illustrations/PrivacyIllustration';
+import { ShieldIllustration } from './illustrations/ShieldIllustration';
+
+export interface SlideContent {
+  Illustration: ComponentType;
+  title: string;
+  text: string;
+}
+
+export function listSlides(hasShield: boolean): SlideContent[] {
+  return [
+    {
+      Illustration: CheckLinkIllustration,
+      title: 'Check it before you tap it',
+      text: 'Paste a link, or share it from any app. Pretap tells you if it looks like a scam, and why.',
+    },
+    {
+      Illustration: ShieldIllustration,
+      title: hasShield ? 'Get warned in time' : 'The shield is Android only',
+      text: hasShield
+        ? 'The shield checks the links in your notifications as they arrive, and warns you about risky ones.'
+        : 'It warns about links in notifications, which this phone doesn’t let apps read. Share a link to Pretap to check it instead.',
+    },
+    {
+      Illustration: PrivacyIllustration,
+      title: 'It stays on your phone',
+      text: 'No account, no cloud, no tracking. Links are checked right here, and your messages are never saved.',
+    },
+  ];
+}

@@ -1,0 +1,12 @@
+import { test } from './screenshotTest';
+
+test('first run', async ({ page, openApp, capture }) => {
+  await openApp({ isOnboarded: false });
+  await capture('onboarding-check');
+  await page.getByRole('button', { name: 'Next' }).click();
+  await page.waitForTimeout(600);
+  await capture('onboarding-shield');
+  await page.getByRole('button', { name: 'Next' }).click();
+  await page.waitForTimeout(600);
+  await capture('onboarding-privacy');
+});
