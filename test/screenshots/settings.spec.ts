@@ -36,7 +36,7 @@ test('retention', async ({ page, openApp, capture }) => {
   await page.getByRole('radio', { name: '30' }).click();
   await expect(page.getByText(/^Deletes/)).toBeVisible();
   await capture('settings-retention');
-  await press(page, 'Save');
+  await press(page, /^Save$/);
   await capture('settings-retention-confirm');
 });
 

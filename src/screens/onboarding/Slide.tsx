@@ -38,14 +38,13 @@ export function Slide({ Illustration, title, text, width, isCurrent }: SlideProp
 
 const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1 },
-  stage: { flexGrow: 1, minHeight: 200, backgroundColor: colors.header },
+  stage: { flexGrow: 1, minHeight: 160, backgroundColor: colors.header },
   illustration: { position: 'absolute', top: 0, bottom: spacing.lg, left: spacing.lg, right: spacing.lg },
   texts: {
     gap: spacing.sm,
     // Room for a title and four lines, so that the indigo edge stays level from slide to slide.
-    minHeight: 160,
+    minHeight: 156,
     paddingHorizontal: spacing.xxl,
-    paddingTop: spacing.xxl,
-    justifyContent: 'center',
+    paddingTop: spacing.xxxl,
   },
 }));

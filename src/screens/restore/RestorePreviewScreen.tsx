@@ -14,7 +14,7 @@ import { ErrorNotice } from '../iocCommon/ErrorNotice';
 import { LabelledProgress } from '../iocCommon/LabelledProgress';
 import { formatHistoryItemCount } from '../settings/limitDefinitions';
 import { RestoreCounts } from './RestoreCounts';
-import { RetentionConflictSection } from './RetentionConflictSection';
+import { RetentionOffer, RetentionWarning } from './retentionConflictViews';
 
 interface RestorePreviewScreenProps extends PickedRestore {
   onChooseFile(): void;
@@ -48,6 +48,9 @@ export function RestorePreviewScreen({
     }
     return (
       <>
+        {retentionConflict && (
+          <RetentionWarning conflict={retentionConflict} shouldRaise={shouldRaiseRetention} />
+        )}
         <ErrorNotice error={mutation.error} />
         <Button label="Add to this phone" icon="download" onPress={() => mutation.mutate(retentionDays)} />
       </>
@@ -58,7 +61,7 @@ export function RestorePreviewScreen({
     <ScrollScreen title="Restore" subtitle={fileName} hasBackButton hasOverlap footer={renderFooter()}>
       <RestoreCounts preview={preview} hasNewItems={hasNewItems} />
       {retentionConflict && (
-        <RetentionConflictSection
+        <RetentionOffer
           conflict={retentionConflict}
           shouldRaise={shouldRaiseRetention}
           isDisabled={mutation.isPending}

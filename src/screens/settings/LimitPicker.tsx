@@ -63,7 +63,7 @@ export function LimitPicker({ limitName, value, onChange }: LimitPickerProps): R
 }
 
 const useStyles = createStyles((colors) => ({
-  picker: { gap: spacing.sm, paddingHorizontal: spacing.xs },
+  picker: { gap: spacing.sm },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stepButton: { borderRadius: radius.control, backgroundColor: colors.tones.primary.tint },
   value: { flex: 1 },

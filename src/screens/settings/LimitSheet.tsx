@@ -60,7 +60,7 @@ export function LimitSheet({ limitName, storedValue, onClose }: LimitSheetProps)
   );
 }
 
-/** Always one line, so that the sheet keeps its height under a moving finger. */
+/** Always shown, so that the sheet keeps its height under a moving finger. */
 function RetentionNotice({ retentionDays }: { retentionDays: number }): ReactElement {
   const expiredCount = useExpiredEventCount(retentionDays);
   if (expiredCount === undefined) return <Notice tone="neutral" message="Checking your history…" />;

@@ -18,7 +18,7 @@ export function CheckLinkIllustration(): ReactElement {
       <TextBar x={76} y={80} width={88} />
       <Rect x={36} y={114} width={200} height={40} rx={12} fill={tones.primary.tint} />
       <Lettering x={47} y={139} size={13} family="mono" fill={tones.primary.text}>
-        https://myb4nk
+        myb4nk.example
       </Lettering>
 
       <Path

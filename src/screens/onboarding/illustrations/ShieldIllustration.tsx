@@ -11,18 +11,18 @@ export function ShieldIllustration(): ReactElement {
   const { text, onSolid, solidTrack, shadow, tones } = useColors();
   return (
     <IllustrationFrame>
-      <Rect x={70} y={20} width={180} height={50} rx={16} fill={solidTrack} />
-      <Panel x={50} y={32} width={220} height={58} />
-      <Circle cx={79} cy={61} r={17} fill={tones.safe.tint} />
+      <Rect x={70} y={14} width={180} height={50} rx={16} fill={solidTrack} />
+      <Panel x={50} y={26} width={220} height={58} />
+      <Circle cx={79} cy={55} r={17} fill={tones.safe.tint} />
       <Path
-        d="M74 53h10a4 4 0 0 1 4 4v6a4 4 0 0 1-4 4h-6l-5 4v-4a4 4 0 0 1-3-4v-6a4 4 0 0 1 4-4Z"
+        d="M74 47h10a4 4 0 0 1 4 4v6a4 4 0 0 1-4 4h-6l-5 4v-4a4 4 0 0 1-3-4v-6a4 4 0 0 1 4-4Z"
         fill={tones.safe.text}
       />
-      <TextBar x={106} y={49} width={138} />
-      <TextBar x={106} y={65} width={40} />
-      <TextBar x={152} y={65} width={74} fill={tones.primary.text} />
+      <TextBar x={106} y={43} width={138} />
+      <TextBar x={106} y={59} width={40} />
+      <TextBar x={152} y={59} width={74} fill={tones.primary.text} />
 
-      <G transform="translate(160 172)" strokeLinecap="round" strokeLinejoin="round">
+      <G transform="translate(160 162) scale(0.88)" strokeLinecap="round" strokeLinejoin="round">
         <Path
           d="M-80-30a86 86 0 0 0 0 60M80-30a86 86 0 0 1 0 60"
           stroke={onSolid}
@@ -49,13 +49,13 @@ export function ShieldIllustration(): ReactElement {
         <Path d="M-21 0l15 15 28-31" stroke={onSolid} strokeWidth={10} fill="none" />
       </G>
 
-      <Panel x={30} y={234} width={260} height={64} />
-      <Rect x={42} y={246} width={40} height={40} rx={12} fill={tones.malicious.tint} />
-      <WarningSign x={62} y={266} fill={tones.malicious.text} markColor={tones.malicious.tint} />
-      <Lettering x={93} y={263} size={14} fill={text}>
+      <Panel x={30} y={240} width={260} height={64} />
+      <Rect x={42} y={252} width={40} height={40} rx={12} fill={tones.malicious.tint} />
+      <WarningSign x={62} y={272} fill={tones.malicious.text} markColor={tones.malicious.tint} />
+      <Lettering x={93} y={269} size={14} fill={text}>
         Suspicious link found
       </Lettering>
-      <TextBar x={93} y={273} width={172} />
+      <TextBar x={93} y={279} width={172} />
       <Sparkle x={26} y={108} />
       <Sparkle x={294} y={118} scale={0.65} />
     </IllustrationFrame>
