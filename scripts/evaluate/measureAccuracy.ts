@@ -5,6 +5,8 @@ import { evaluateRules } from '../../src/core/rules/evaluateStaticRules';
 import { assessFindings } from '../../src/core/scoring/assessFindings';
 import { isFlaggedVerdict } from '../../src/core/scoring/displayedVerdict';
 import { formatNumber } from '../../src/core/text/formatCount';
+import { normalizeUrl } from '../../src/core/url/normalizeUrl';
+import heldOutMessageLinks from '../../test/fixtures/heldOutMessageLinks.json';
 import type { Corpus, CorpusRow } from '../train/corpus';
 import { prepareTrainingRows, trainModel } from '../train/trainModel';
 import type { Measure } from './Measure';
@@ -17,7 +19,7 @@ const MAX_MALICIOUS_PERCENT = 0.1;
 
 type Bound = { min: number } | { max: number } | undefined;
 
-function listVerdicts(rows: CorpusRow[], model: Model): Verdict[] {
+function listVerdicts(rows: Pick<CorpusRow, 'url'>[], model: Model): Verdict[] {
   const rules = createStaticRules(() => model);
   return rows.map(({ url }) => assessFindings(evaluateRules(url, rules).findings).verdict);
 }
@@ -32,7 +34,7 @@ function describeShare(name: string, outcomes: boolean[], bound: Bound): Measure
     : { name, result, target: { text: `≤ ${bound.max}%`, isMet: percent <= bound.max } };
 }
 
-function measureFlagged(name: string, rows: CorpusRow[], model: Model, bound: Bound): Measure {
+function measureFlagged(name: string, rows: Pick<CorpusRow, 'url'>[], model: Model, bound: Bound): Measure {
   return describeShare(name, listVerdicts(rows, model).map(isFlaggedVerdict), bound);
 }
 
@@ -54,11 +56,12 @@ function measureLeftOutSources({ developmentRows, testRows }: Corpus): Measure[]
   });
 }
 
-/** Every row is measured on the test fold, with the bundled weights except where a source is left out. */
+/** Every source is measured on the test fold, with the bundled weights except where a source is left out. */
 export function measureAccuracy(corpus: Corpus): Measure[] {
   const model = getBundledModel();
   const phishingRows = corpus.testRows.filter((row) => row.isPhishing);
   const benignRows = corpus.testRows.filter((row) => !row.isPhishing);
+  const messageRows = heldOutMessageLinks.flatMap((link) => normalizeUrl(link) ?? []).map((url) => ({ url }));
   const benignVerdicts = listVerdicts(benignRows, model);
   return [
     ...groupBySource(phishingRows).map(([source, rows]) => {
@@ -77,5 +80,6 @@ export function measureAccuracy(corpus: Corpus): Measure[] {
       benignVerdicts.map((verdict) => verdict === 'malicious'),
       { max: MAX_MALICIOUS_PERCENT },
     ),
+    measureFlagged('Held-out ordinary message links flagged', messageRows, model, undefined),
   ];
 }

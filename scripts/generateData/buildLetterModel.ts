@@ -1,5 +1,5 @@
 import icons from 'simple-icons/icons.json';
-import { COST_UNITS_PER_BIT, listTrigramIndexes, SYMBOL_COUNT } from '../../src/core/classifier/letterModel';
+import { advanceTrigramIndex, COST_UNITS_PER_BIT, SYMBOL_COUNT } from '../../src/core/classifier/letterModel';
 import { listEnglishWords } from './listEnglishWords';
 
 const MAX_WORD_LIST_SIZE = 35;
@@ -17,6 +17,11 @@ function listTrainingTexts(): string[] {
   const wordPairs = words.map((word, index) => word + words[(index * PAIRING_STRIDE) % words.length]);
   const productNames = icons.flatMap(({ slug }) => slug.match(/[a-z]+/g) ?? []);
   return [...wordPairs, ...Array.from({ length: PRODUCT_NAME_REPEAT_COUNT }, () => productNames).flat()];
+}
+
+function listTrigramIndexes(word: string): number[] {
+  let trigramIndex = 0;
+  return [...word].map((letter) => (trigramIndex = advanceTrigramIndex(trigramIndex, letter.charCodeAt(0))));
 }
 
 /** The probability of the last letter of each n-gram of `length` letters, smoothed toward the next shorter n-gram. */

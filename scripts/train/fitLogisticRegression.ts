@@ -5,9 +5,9 @@ const SEED = 1;
 const EPOCH_COUNT = 5;
 /** The result is the mean of the weights after each of the last epochs, which evens out the order of examples. */
 const AVERAGED_EPOCH_COUNT = 2;
-const LEARNING_RATE = 0.2;
+const LEARNING_RATE = 0.15;
 /** Keeps the first updates of a rare feature small, which acts as regularization. */
-const INITIAL_SQUARED_GRADIENT = 0.05;
+const INITIAL_SQUARED_GRADIENT = 0.02;
 /** Most examples are soon fitted this well. Skipping their updates shortens training. */
 const NEGLIGIBLE_ERROR = 0.001;
 

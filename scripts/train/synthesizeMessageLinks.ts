@@ -7,7 +7,6 @@ import { createRandom, type Random } from './createRandom';
 export const SYNTHETIC_SOURCE = 'synthetic';
 
 const SEED = 2;
-const LINK_COUNT = 14_000;
 
 const HEX_ALPHABET = '0123456789abcdef';
 const BASE62_ALPHABET = '0123456789abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -31,7 +30,8 @@ const WORD_LISTS: Record<string, string> = {
   parameter:
     'token token id code key t ref hash session uid order number c lang action requestId returnTo step source',
   sector:
-    'bank bank banking cu fcu credit creditunion federal savings trust financial insurance pay health medical clinic energy post express',
+    'bank bank banking cu fcu credit creditunion federal savings trust financial insurance pay health medical clinic energy post express ' +
+    'accounting accountants finance security services',
   qualifier: 'group online city nord west berlin paris madrid milano',
   shortSuffix: 'co me ly to io it in gl gd link app us ms st',
   countrySuffix: 'cn com.cn jp co.jp co.kr com.tw in co.id com.br com.mx es it fr de pl ru com.tr vn co.za',
@@ -58,6 +58,7 @@ const TEMPLATES = [
   '{tenant}.{service}.{domain}/?{parameter}={action}',
   '{service}.{name}{sector}.{suffix}/{action}',
   '{service}.{name}{sector}.{suffix}/{area}/{action}',
+  '{name}-{sector}.{suffix}/',
   'www.{name}.{countrySuffix}{path}',
   '{shortName}.{shortSuffix}/{shortToken}',
   '{mail}.{domain}/{trackerPath}',
@@ -135,12 +136,12 @@ function expandTemplate(template: string, row: CorpusRow, random: Random): strin
   });
 }
 
-export function synthesizeMessageLinks(rows: CorpusRow[]): CorpusRow[] {
+export function synthesizeMessageLinks(rows: CorpusRow[], linkCount: number): CorpusRow[] {
   const random = createRandom(SEED);
   const baseRows = rows.filter(
     ({ isPhishing, url }) => !isPhishing && url.registrableDomain && !url.isPrivateSuffix,
   );
-  return Array.from({ length: LINK_COUNT })
+  return Array.from({ length: linkCount })
     .flatMap(
       () => normalizeUrl(expandTemplate(random.pickItem(TEMPLATES), random.pickItem(baseRows), random)) ?? [],
     )

@@ -11,10 +11,11 @@ import { SYNTHETIC_SOURCE, synthesizeMessageLinks } from './synthesizeMessageLin
 
 /** For the rules and the classifier together. The product's bound is 1%; the rest is margin for unseen links. */
 const TARGET_FALSE_POSITIVE_RATE = 0.0075;
+const SYNTHETIC_LINK_COUNT = 14_000;
 const MAX_QUANTIZED_WEIGHT = 127;
 
 /** The small sources that are nearest to today's messages count for more. Every other source counts as 1. */
-const IMPORTANCE_BY_SOURCE: Record<string, number> = { 'phishing-phishtank': 4, 'benign-accountpages': 3 };
+const IMPORTANCE_BY_SOURCE: Record<string, number> = { 'phishing-phishtank': 6, 'benign-accountpages': 3 };
 
 export interface TrainingRow extends CorpusRow {
   /** Undefined for a URL that the classifier does not judge. */
@@ -29,9 +30,12 @@ export interface TrainingResult {
 }
 
 /** Adds the synthetic message links, and computes everything that does not depend on the weights. */
-export function prepareTrainingRows(developmentRows: CorpusRow[]): TrainingRow[] {
+export function prepareTrainingRows(
+  developmentRows: CorpusRow[],
+  syntheticLinkCount: number = SYNTHETIC_LINK_COUNT,
+): TrainingRow[] {
   const rules = createStaticRules(null);
-  return [...developmentRows, ...synthesizeMessageLinks(developmentRows)].map((row) => {
+  return [...developmentRows, ...synthesizeMessageLinks(developmentRows, syntheticLinkCount)].map((row) => {
     const link = analyzeUrl(row.url);
     return {
       ...row,

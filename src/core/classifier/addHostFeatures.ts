@@ -1,7 +1,6 @@
 import { getKeywords } from '../data/keywords';
 import { getTopLevelDomain } from '../data/topLevelDomains';
 import type { AnalyzedUrl, HostLabel } from '../rules/analysis/analyzeUrl';
-import { findSimilarName } from '../rules/analysis/protectedNames';
 import { classifyToken, countMatches, getLengthBucket, getShape, getSoundPattern } from './describeText';
 import type { FeatureVector } from './FeatureVector';
 import { measureRandomness } from './letterModel';
@@ -39,57 +38,51 @@ function addNameFeatures(features: FeatureVector, name: string, suffix: string, 
   const bits = Math.min(Math.round(randomness), 9);
   const length = getLengthBucket(name);
   const shape = getShape(name);
+  const stemCount = countMatches(name, getKeywords().stemPattern, 2);
   const coverage = addWordFeatures(features, name);
   features.addNgrams('name', `^${name}$`, [2, 5], 1.1);
   features.addNgrams('nameSound', `^${getSoundPattern(name)}$`, [3, 6], 0.7);
-  features.addFeature('nameRandomness', randomness / 4);
-  features.addCategories([
-    `nameBits,length:${bits},${length}`,
-    `nameBits,suffixKind:${bits},${suffixKind}`,
-    `nameBits,suffix:${nameRandomness},${suffix}`,
-    `nameLength,suffixKind:${length},${suffixKind}`,
-    `nameShape:${shape}`,
-    `nameShape,suffixKind:${shape},${suffixKind}`,
-    `nameDigits:${countMatches(name, /\d/g, 6)}`,
-    `nameCoverage,suffixKind:${coverage},${suffixKind}`,
-    `nameCoverage,length:${coverage},${length}`,
-    `nameCoverage,bits:${coverage},${bits}`,
-    `nameStems,suffixKind:${countMatches(name, getKeywords().stemPattern, 2)},${suffixKind}`,
-    `nameStems:${countMatches(name, getKeywords().stemPattern, 2)}`,
-  ]);
+  features.addNumber('nameRandomness', randomness / 4);
+  features.addCategory('nameBits,length', bits, length);
+  features.addCategory('nameBits,suffixKind', bits, suffixKind);
+  features.addCategory('nameBits,suffix', nameRandomness, suffix);
+  features.addCategory('nameLength,suffixKind', length, suffixKind);
+  features.addCategory('nameShape', shape);
+  features.addCategory('nameShape,suffixKind', shape, suffixKind);
+  features.addCategory('nameDigits', countMatches(name, /\d/g, 6));
+  features.addCategory('nameCoverage,suffixKind', coverage, suffixKind);
+  features.addCategory('nameCoverage,length', coverage, length);
+  features.addCategory('nameCoverage,bits', coverage, bits);
+  features.addCategory('nameStems,suffixKind', stemCount, suffixKind);
+  features.addCategory('nameStems', stemCount);
 }
 
 function addSubdomainFeatures(features: FeatureVector, subdomain: string, traits: HostTraits): void {
   const tokenClass = classifyToken(subdomain);
-  features.addCategories([
-    `subdomainClass,suffixKind:${tokenClass},${traits.suffixKind}`,
-    `subdomainClass,nameBits:${tokenClass},${traits.nameRandomness}`,
-  ]);
+  features.addCategory('subdomainClass,suffixKind', tokenClass, traits.suffixKind);
+  features.addCategory('subdomainClass,nameBits', tokenClass, traits.nameRandomness);
   if (subdomain === '') return;
   const length = getLengthBucket(subdomain);
   const coverage = addWordFeatures(features, subdomain);
   features.addNgrams('subdomain', `^${subdomain.replace(/\d/g, '0')}$`, [3, 5], 0.8);
-  features.addCategories([
-    `subdomainDepth:${countMatches(subdomain, /\./g, 3)}`,
-    `subdomainBits,length:${Math.round(measureRandomness(subdomain))},${length}`,
-    `subdomainCoverage,length:${coverage},${Math.floor(length / 2)}`,
-    `subdomainStems:${countMatches(subdomain, getKeywords().stemPattern, 2)}`,
-  ]);
+  features.addCategory('subdomainDepth', countMatches(subdomain, /\./g, 3));
+  features.addCategory('subdomainBits,length', Math.round(measureRandomness(subdomain)), length);
+  features.addCategory('subdomainCoverage,length', coverage, Math.floor(length / 2));
+  features.addCategory('subdomainStems', countMatches(subdomain, getKeywords().stemPattern, 2));
 }
 
 /** Signs that are too weak for a rule, such as an ambiguous brand name or a distant misspelling. */
-function listLabelSigns({ text, tokens, brandMention }: HostLabel): string[] {
+function listLabelSigns({ text, tokens, similarNames, brandMention }: HostLabel): string[] {
   const { all, credential } = getKeywords();
-  const signs = tokens.flatMap((token) => {
-    if (all.has(token)) return `keyword,${credential.has(token)},${tokens.length > 1}`;
-    return findSimilarName(token)?.name.isBrand ? 'similarName' : [];
-  });
-  if (!brandMention) return signs;
-  return [
-    ...signs,
-    `brand,${brandMention.name.isAmbiguous}`,
-    `brand,${brandMention.name.isAmbiguous},${brandMention.text === text}`,
-  ];
+  const signs = tokens
+    .filter((token) => all.has(token))
+    .map((token) => `keyword,${credential.has(token)},${tokens.length > 1}`);
+  if (similarNames.some(({ name }) => name.isBrand)) signs.push('similarName');
+  if (brandMention) {
+    const brandSign = `brand,${brandMention.name.isAmbiguous}`;
+    signs.push(brandSign, `${brandSign},${brandMention.text === text}`);
+  }
+  return signs;
 }
 
 export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): HostTraits {
@@ -107,18 +100,17 @@ export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): Hos
     hasSubdomain: subdomain !== '',
   };
 
-  features.addFeature(`suffix:${suffix}`, 1);
-  features.addCategories([
-    `suffixKind:${suffixKind}`,
-    `topLevelDomain:${getTopLevelDomain(suffix)},${suffixKind}`,
-  ]);
+  features.addWords('suffix', [suffix], 1);
+  features.addCategory('suffixKind', suffixKind);
+  features.addCategory('topLevelDomain', getTopLevelDomain(suffix), suffixKind);
   addNameFeatures(features, name, suffix, traits);
   addSubdomainFeatures(features, subdomain, traits);
   for (const label of link.labels) {
     for (const sign of listLabelSigns(label)) {
-      features.addCategories([`sign:${sign},${label.isSubdomain}`, `sign,suffixKind:${sign},${suffixKind}`]);
+      features.addCategory('sign', sign, label.isSubdomain);
+      features.addCategory('sign,suffixKind', sign, suffixKind);
     }
   }
-  if (link.lookalike || link.embeddedDomain) features.addCategories(['imitation']);
+  if (link.lookalike || link.embeddedDomain) features.addCategory('imitation');
   return traits;
 }

@@ -2,7 +2,7 @@ import { getKeywords } from '../data/keywords';
 import { findBrandName } from '../rules/analysis/findBrandMention';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import type { HostTraits } from './addHostFeatures';
-import { classifyToken, countMatches } from './describeText';
+import { classifyToken, countMatches, EMPTY_TOKEN_CLASS } from './describeText';
 import type { FeatureVector } from './FeatureVector';
 import { segmentWords } from './segmentWords';
 
@@ -20,19 +20,18 @@ function addPathShapeFeatures(
 ): void {
   const segments = path.split('/').filter(Boolean).slice(0, MAX_SEGMENT_COUNT);
   const segmentClasses = segments.map(classifyToken);
-  const shape = `${segmentClasses.slice(0, 2).join('/')},${segments.length > 2}`;
-  const start = `${segmentClasses[0]},${segments.length > 1}`;
+  const [firstClass = EMPTY_TOKEN_CLASS, secondClass = EMPTY_TOKEN_CLASS] = segmentClasses;
+  const isNested = segments.length > 1;
+  const isDeep = segments.length > 2;
   const { coverage } = segmentWords(segments.join('/').slice(0, MAX_SEGMENTED_LENGTH).toLowerCase());
-  features.addCategories([
-    `pathShape:${shape}`,
-    `pathShape,ending:${shape},${path.endsWith('/')},${hasQuery}`,
-    `pathStart,suffixKind:${start},${traits.suffixKind}`,
-    `pathStart,nameBits:${start},${traits.nameRandomness}`,
-    `pathStart,subdomain:${start},${traits.hasSubdomain}`,
-    `pathDepth:${segments.length}`,
-    `pathCoverage,depth:${Math.round(coverage * 5)},${Math.min(segments.length, 3)}`,
-    ...[...new Set(segmentClasses)].map((segmentClass) => `segmentClass:${segmentClass}`),
-  ]);
+  features.addCategory('pathShape', firstClass, secondClass, isDeep);
+  features.addCategory('pathShape,ending', firstClass, secondClass, isDeep, path.endsWith('/'), hasQuery);
+  features.addCategory('pathStart,suffixKind', firstClass, isNested, traits.suffixKind);
+  features.addCategory('pathStart,nameBits', firstClass, isNested, traits.nameRandomness);
+  features.addCategory('pathStart,subdomain', firstClass, isNested, traits.hasSubdomain);
+  features.addCategory('pathDepth', segments.length);
+  features.addCategory('pathCoverage,depth', Math.round(coverage * 5), Math.min(segments.length, 3));
+  for (const segmentClass of new Set(segmentClasses)) features.addCategory('segmentClass', segmentClass);
 }
 
 function addPathTextFeatures(features: FeatureVector, path: string): void {
@@ -44,14 +43,16 @@ function addPathTextFeatures(features: FeatureVector, path: string): void {
   features.addNgrams('path', `${text}$`, [3, 5], 1);
   features.addWords('pathWord', words, 0.8);
   features.addWords('word', words, 0.5);
-  features.addCategories([
-    `pathSlug:${slugLength}`,
-    `pathExtension:${/\.([a-z]{2,5})$/.exec(text)?.[1]}`,
-    `pathStems:${countMatches(text, getKeywords().stemPattern, 3)},${isSlug}`,
-  ]);
-  const brandNames = words.flatMap((word) => findBrandName(word) ?? []);
+  features.addCategory('pathSlug', slugLength);
+  features.addCategory('pathExtension', /\.([a-z]{2,5})$/.exec(text)?.[1] ?? '');
+  features.addCategory('pathStems', countMatches(text, getKeywords().stemPattern, 3), isSlug);
+  const brandNames = words.map(findBrandName).filter((name) => name !== undefined);
   if (brandNames.length > 0) {
-    features.addCategories([`pathBrand:${brandNames.every((name) => name.isAmbiguous)},${isSlug}`]);
+    features.addCategory(
+      'pathBrand',
+      brandNames.every((name) => name.isAmbiguous),
+      isSlug,
+    );
   }
 }
 
@@ -65,7 +66,7 @@ function addQueryFeatures(features: FeatureVector, search: string, hasPath: bool
   const valueClasses = pairs.map(
     ([name = '', value]) => `${classifyToken(value ?? name)},${value === undefined},${hasPath}`,
   );
-  features.addCategories([`query:${hasPath}`]);
+  features.addCategory('query', hasPath);
   features.addWords(
     'queryName',
     pairs.map(([name = '']) => name.toLowerCase()),

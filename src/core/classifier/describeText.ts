@@ -1,5 +1,7 @@
 import { measureRandomness } from './letterModel';
 
+export const EMPTY_TOKEN_CLASS = 0;
+
 const MIN_RANDOM_BITS_PER_LETTER = 5.5;
 const MAX_SHAPE_LENGTH = 8;
 const CHARACTER_CLASS_PATTERNS = [/[a-z]/, /.[A-Z]/, /\d/, /[-_]/, /\./];
@@ -29,12 +31,10 @@ export function getSoundPattern(text: string): string {
     .replace(/\d/g, '0');
 }
 
-/** A coarse class for a label, path segment or query value: its kinds of character, its length and its randomness. */
-export function classifyToken(text: string): string {
-  if (text === '') return '';
-  let characterClasses = 0;
-  for (const pattern of CHARACTER_CLASS_PATTERNS)
-    characterClasses = characterClasses * 2 + Number(pattern.test(text));
-  const isRandom = measureRandomness(text.toLowerCase()) > MIN_RANDOM_BITS_PER_LETTER;
-  return `${characterClasses},${Math.round(Math.log2(text.length))},${isRandom}`;
+/** A coarse class for a label, path segment or query value. Its bits hold the length, kinds of character and randomness. */
+export function classifyToken(text: string): number {
+  if (text === '') return EMPTY_TOKEN_CLASS;
+  let tokenClass = 1 + Math.round(Math.log2(text.length));
+  for (const pattern of CHARACTER_CLASS_PATTERNS) tokenClass = 2 * tokenClass + Number(pattern.test(text));
+  return 2 * tokenClass + Number(measureRandomness(text.toLowerCase()) > MIN_RANDOM_BITS_PER_LETTER);
 }

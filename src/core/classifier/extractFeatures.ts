@@ -22,7 +22,7 @@ export function isClassifiable({ siteKind, url }: AnalyzedUrl): boolean {
  */
 export function extractFeatures(link: AnalyzedUrl): FeatureVector {
   const features = new FeatureVector();
-  features.addFeature('bias', 1);
+  features.addNumber('bias', 1);
   addPathFeatures(features, link.url, addHostFeatures(features, link));
   return features;
 }

@@ -10,16 +10,9 @@ const getTrigramCosts = createLazyValue(() =>
   atob(require('../../../assets/data/generated/letterModel.json')),
 );
 
-/** The table index of each trigram that ends in a letter of `word`, which must match /^[a-z]*$/. */
-export function listTrigramIndexes(word: string): number[] {
-  const indexes: number[] = [];
-  let trigramIndex = 0;
-  for (let offset = 0; offset < word.length; offset += 1) {
-    trigramIndex =
-      (trigramIndex % SYMBOL_COUNT ** 2) * SYMBOL_COUNT + word.charCodeAt(offset) - CODE_BEFORE_A;
-    indexes.push(trigramIndex);
-  }
-  return indexes;
+/** Shifts one letter into a trigram's table index. A word starts from index 0. */
+export function advanceTrigramIndex(trigramIndex: number, charCode: number): number {
+  return (trigramIndex % (SYMBOL_COUNT * SYMBOL_COUNT)) * SYMBOL_COUNT + charCode - CODE_BEFORE_A;
 }
 
 /** How unlike words the letters of lowercase `text` are, in bits a letter: about 3.5 for words, over 6 for noise. */
@@ -27,9 +20,16 @@ export function measureRandomness(text: string): number {
   const costs = getTrigramCosts();
   let totalCost = 0;
   let letterCount = 0;
-  for (const word of text.match(/[a-z]+/g) ?? []) {
-    for (const trigramIndex of listTrigramIndexes(word)) totalCost += costs.charCodeAt(trigramIndex);
-    letterCount += word.length;
+  let trigramIndex = 0;
+  for (let offset = 0; offset < text.length; offset += 1) {
+    const charCode = text.charCodeAt(offset);
+    if (charCode <= CODE_BEFORE_A || charCode >= CODE_BEFORE_A + SYMBOL_COUNT) {
+      trigramIndex = 0;
+      continue;
+    }
+    trigramIndex = advanceTrigramIndex(trigramIndex, charCode);
+    totalCost += costs.charCodeAt(trigramIndex);
+    letterCount += 1;
   }
   return letterCount === 0 ? 0 : totalCost / COST_UNITS_PER_BIT / letterCount;
 }

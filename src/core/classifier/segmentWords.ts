@@ -1,16 +1,7 @@
-import { createLazyValue } from '../data/createLazyValue';
-import { getKeywords } from '../data/keywords';
+import { listWordLengths } from './wordFilter';
 
-export const MIN_WORD_LENGTH = 3;
-export const MAX_WORD_LENGTH = 9;
 /** Subtracted from each word's length, so that one long word beats several short ones. */
 const WORD_PENALTY = 1.5;
-
-const getWords = createLazyValue(() => {
-  const words = new Set<string>(require('../../../assets/data/generated/commonWords.json'));
-  for (const keyword of getKeywords().all) words.add(keyword);
-  return words;
-});
 
 export interface Segmentation {
   words: string[];
@@ -18,26 +9,26 @@ export interface Segmentation {
   coverage: number;
 }
 
-/** Finds the English words that cover the most of lowercase `text`: `xqbookshop` gives `['book', 'shop']`. */
+/** Finds the English words that cover the most of lowercase `text`: `xqshoppark` gives `['shop', 'park']`. */
 export function segmentWords(text: string): Segmentation {
-  const knownWords = getWords();
-  // Element `end` describes the best segmentation of the first `end` characters.
-  const scores = [0];
-  const lastWordLengths = [0];
-  for (let end = 1; end <= text.length; end += 1) {
-    scores[end] = scores[end - 1]!;
-    lastWordLengths[end] = 0;
-    for (let length = MIN_WORD_LENGTH; length <= MAX_WORD_LENGTH && length <= end; length += 1) {
-      const score = scores[end - length]! + length - WORD_PENALTY;
-      if (score <= scores[end]! || !knownWords.has(text.slice(end - length, end))) continue;
-      scores[end] = score;
-      lastWordLengths[end] = length;
+  // Element `start` describes the best segmentation of the text from that offset on.
+  const scores = new Array<number>(text.length + 1).fill(0);
+  const firstWordLengths = new Array<number>(text.length).fill(0);
+  let letterCount = 0;
+  for (let start = text.length - 1; start >= 0; start -= 1) {
+    scores[start] = scores[start + 1]!;
+    if (text[start]! < 'a' || text[start]! > 'z') continue;
+    letterCount += 1;
+    for (const length of listWordLengths(text, start)) {
+      const score = length - WORD_PENALTY + scores[start + length]!;
+      if (score <= scores[start]!) continue;
+      scores[start] = score;
+      firstWordLengths[start] = length;
     }
   }
   const words: string[] = [];
-  for (let end = text.length; end > 0; end -= lastWordLengths[end] || 1) {
-    if (lastWordLengths[end]) words.unshift(text.slice(end - lastWordLengths[end]!, end));
+  for (let start = 0; start < text.length; start += firstWordLengths[start] || 1) {
+    if (firstWordLengths[start]) words.push(text.slice(start, start + firstWordLengths[start]!));
   }
-  const letterCount = text.replace(/[^a-z]/g, '').length;
-  return { words, coverage: letterCount === 0 ? 0 : scores[text.length]! / letterCount };
+  return { words, coverage: letterCount === 0 ? 0 : scores[0]! / letterCount };
 }

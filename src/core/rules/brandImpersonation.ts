@@ -3,12 +3,17 @@ import type { AnalyzedUrl, HostLabel } from './analysis/analyzeUrl';
 import type { BrandMention } from './analysis/findBrandMention';
 import type { StaticRule } from './StaticRule';
 
-function findKeyword(
-  { tokens }: HostLabel,
-  mention: BrandMention,
-  keywords: Set<string>,
-): string | undefined {
-  return tokens.find((token) => keywords.has(token) && !mention.text.includes(token));
+/** The keyword that, beside this mention, shows an attempt to pass as the brand. */
+function findKeyword(link: AnalyzedUrl, label: HostLabel, mention: BrandMention): string | undefined {
+  const { all, credential } = getKeywords();
+  // A name that is a whole subdomain reads as one phrase with the site's name: `chase.secure-check.example`.
+  const tokens =
+    label.isSubdomain && label.text === mention.text ? (link.siteLabel?.tokens ?? []) : label.tokens;
+  const keywords = tokens.filter((token) => all.has(token) && !mention.text.includes(token));
+  const credentialKeyword = keywords.find((keyword) => credential.has(keyword));
+  const isCheapToRegister = link.hasAbusedTopLevelDomain || link.siteKind === 'customerSite';
+  const acceptsAnyKeyword = !mention.name.isAmbiguous || isCheapToRegister || keywords.length > 1;
+  return credentialKeyword ?? (acceptsAnyKeyword ? keywords[0] : undefined);
 }
 
 /** A correctly spelled name needs a second signal, and a name that is also a word needs a stronger one. */
@@ -17,12 +22,9 @@ function describeSecondSignal(
   label: HostLabel,
   mention: BrandMention,
 ): string | undefined {
-  const { isAmbiguous } = mention.name;
-  const isCheapToRegister = link.hasAbusedTopLevelDomain || link.siteKind === 'customerSite';
-  const { all, credential } = getKeywords();
-  const keyword = findKeyword(label, mention, isAmbiguous && !isCheapToRegister ? credential : all);
+  const keyword = findKeyword(link, label, mention);
   if (keyword) return `joins “${mention.text}” to the word “${keyword}”`;
-  if (isAmbiguous || !mention.isWholeWord) return undefined;
+  if (mention.name.isAmbiguous || !mention.isWholeWord) return undefined;
   if (link.hasAbusedTopLevelDomain) return `uses “${mention.text}” with an ending that scammers favor`;
   // Listed sites name subdomains after their customers and topics: `netflix.zendesk.com`.
   if (label.isSubdomain && link.siteKind !== 'popular')

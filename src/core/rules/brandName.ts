@@ -1,7 +1,7 @@
 import { brandImpersonationRule } from './brandImpersonation';
 import type { StaticRule } from './StaticRule';
 
-/** Fan sites and resellers use brand names too, so alone this only informs. */
+/** Fan sites and resellers use brand names too, so alone this leaves a link Safe. The exact name counts for more. */
 export const brandNameRule: StaticRule = {
   id: 'brand-name',
   category: 'structure',
@@ -12,6 +12,7 @@ export const brandNameRule: StaticRule = {
     if (brandImpersonationRule.evaluateUrl(link, embeddedScans)) return undefined;
     const { owner } = mention.name;
     return {
+      severity: mention.text === link.siteLabel?.text ? 'medium' : 'low',
       title: `Uses the name ${owner.name}`,
       detail: `The address contains “${mention.text}”, but it is not one of ${owner.name}’s known sites.`,
       reason: `This link uses the name ${owner.name} on another site.`,

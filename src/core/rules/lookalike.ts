@@ -15,6 +15,7 @@ function describeConfusable(text: string, name: string): string {
 }
 
 function describeDifference({ kind, text, name }: Lookalike): string {
+  if (text.replace(/-/g, '') === name.token) return `“${text}” is made to look like an official address.`;
   if (kind === 'confusable') return describeConfusable(text, name.token);
   return `“${text}” is a slight misspelling of “${kind === 'suffix' ? name.owner.domain : name.token}”.`;
 }

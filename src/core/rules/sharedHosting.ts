@@ -7,6 +7,8 @@ import type { RuleMatch, StaticRule } from './StaticRule';
 /** On a page host, the customer's name for the site is in the first segments: `/view/NAME`, `/v0/b/NAME`. */
 const NAME_SEGMENT_COUNT = 3;
 const MAX_SEGMENT_LENGTH = 100;
+/** Here the subdomain is an account name, and brands hold their own: `microsoft.github.io`. */
+const ACCOUNT_NAME_SUFFIX = 'github.io';
 
 function findKeyword(tokens: string[], keywords: Set<string>): string | undefined {
   return tokens.find((token) => keywords.has(token));
@@ -22,11 +24,12 @@ function describeMatch(providerDomain: string, text: string): RuleMatch {
 
 function evaluateCustomerSite({ suffix, siteLabel, lookalike }: AnalyzedUrl): RuleMatch | undefined {
   if (!siteLabel) return undefined;
-  const usesBrandName = lookalike !== undefined || siteLabel.brandMention?.name.isAmbiguous === false;
-  const usesKeyword = findKeyword(siteLabel.tokens, getKeywords().credential) !== undefined;
-  return usesBrandName || usesKeyword
-    ? { ...describeMatch(suffix, siteLabel.text), severity: 'low' }
-    : undefined;
+  const mention = siteLabel.brandMention;
+  if (suffix === ACCOUNT_NAME_SUFFIX && mention?.text === siteLabel.text) return undefined;
+  const match = describeMatch(suffix, siteLabel.text);
+  if (lookalike || (mention?.isWholeWord && !mention.name.isAmbiguous)) return match;
+  // `host-keyword` scores the word itself, so the hosting adds only the step to Suspicious.
+  return findKeyword(siteLabel.tokens, getKeywords().credential) ? { ...match, severity: 'low' } : undefined;
 }
 
 function evaluatePath({ url, suffix }: AnalyzedUrl): RuleMatch | undefined {

@@ -9,8 +9,12 @@ import type { ParsedUrl } from '../../url/ParsedUrl';
 import { findEmbeddedLinks, type EmbeddedLink } from '../wrappers/findEmbeddedLinks';
 import { findBrandMention, type BrandMention } from './findBrandMention';
 import { findEmbeddedDomain, type EmbeddedDomain } from './findEmbeddedDomain';
-import { findLookalike, type Lookalike } from './findLookalike';
+import { findLookalike, listSimilarNames, type Lookalike } from './findLookalike';
+import type { SimilarName } from './protectedNames';
 import { tokenizeName } from './tokenizeName';
+
+/** The DNS limit. A longer host opens nowhere, so the rest is not worth the time. */
+const MAX_HOSTNAME_LENGTH = 253;
 
 /**
  * `official`: a protected brand's own site, or one under a restricted suffix such as `gov`.
@@ -23,6 +27,7 @@ export interface HostLabel {
   text: string;
   tokens: string[];
   brandMention: BrandMention | undefined;
+  similarNames: SimilarName[];
   /** False for the label that names the site: `example` in `login.example.com`. */
   isSubdomain: boolean;
 }
@@ -54,13 +59,16 @@ function getSiteKind(url: ParsedUrl, hosting: Hosting | undefined, embeddedLinks
 
 function listLabels(url: ParsedUrl, siteKind: SiteKind, suffix: string): HostLabel[] {
   if (siteKind !== 'unlisted' && siteKind !== 'customerSite' && siteKind !== 'popular') return [];
-  const texts = removeWwwLabel(url.unicodeHostname).split('.').slice(0, -suffix.split('.').length);
+  const texts = removeWwwLabel(url.unicodeHostname.slice(-MAX_HOSTNAME_LENGTH))
+    .split('.')
+    .slice(0, -suffix.split('.').length);
   return (siteKind === 'popular' ? texts.slice(0, -1) : texts).map((text, index) => {
     const tokens = tokenizeName(text);
     return {
       text,
       tokens,
       brandMention: findBrandMention(text, tokens),
+      similarNames: listSimilarNames(text, tokens),
       isSubdomain: index < texts.length - 1,
     };
   });

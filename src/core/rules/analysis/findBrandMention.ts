@@ -1,6 +1,5 @@
 import { createLazyValue } from '../../data/createLazyValue';
 import { isDictionaryWord } from '../../data/dictionary';
-import { getKeywords } from '../../data/keywords';
 import { getProtectedNames, type ProtectedName } from './protectedNames';
 
 /** A shorter name occurs by chance inside unrelated words. */
@@ -41,14 +40,13 @@ function findSplitMention(label: string, tokens: string[]): BrandMention | undef
   return undefined;
 }
 
-/** Finds a name with digits or a short keyword attached, such as `usps24` or `dhlpay`, or inside a longer word. */
+/** Finds a name with digits attached, such as `usps24`, or inside a longer word. */
 function findEmbeddedMention(token: string): BrandMention | undefined {
   if (isDictionaryWord(token)) return undefined;
   const text = getSubstringPattern().exec(token)?.[0] ?? token.replace(/^\d+|\d+$/g, '');
   const name = findBrandName(text);
   if (!name || name.isAmbiguous) return undefined;
-  const remainder = token.replace(text, '').replace(/\d/g, '');
-  return { name, text, isWholeWord: remainder === '' || getKeywords().all.has(remainder) };
+  return { name, text, isWholeWord: !/[a-z]/.test(token.replace(text, '')) };
 }
 
 /** The correctly spelled brand name in `label`, which `tokens` was split from. An unambiguous name wins. */

@@ -26,6 +26,7 @@ function findOwner(label: string, domain: string, isDotted: boolean): BrandRefer
 /** Finds a well-known address inside another host: `paypal.com.billing.example`, `usps.com-track.example`. */
 export function findEmbeddedDomain(labels: HostLabel[]): EmbeddedDomain | undefined {
   const hostText = labels.map((label) => label.text).join('.');
+  if (!/[.-]/.test(hostText)) return undefined;
   for (const [text, label = '', suffix = ''] of hostText.matchAll(DOMAIN_PATTERN)) {
     const domain = `${label}.${suffix.replace('-', '.')}`;
     const owner = findOwner(label, domain, text === domain);

@@ -1,7 +1,7 @@
 import { isDictionaryWord } from '../../data/dictionary';
 import { getKeywords } from '../../data/keywords';
 import type { HostLabel } from './analyzeUrl';
-import { findSimilarName, getProtectedNames, type ProtectedName } from './protectedNames';
+import { findSimilarName, getProtectedNames, type ProtectedName, type SimilarName } from './protectedNames';
 import { getSkeleton } from './skeleton';
 
 /** Names this short are confusable with too many abbreviations: `a01` and `aol`. */
@@ -18,31 +18,31 @@ export interface Lookalike {
   kind: 'confusable' | 'misspelling' | 'suffix';
 }
 
-/** Many honest names are one edit from a protected one (`pcloud`, `batimes`), so a misspelling needs more. */
-function isLikelyImitation(
-  token: string,
-  name: ProtectedName,
-  label: HostLabel,
-  hasKeyword: boolean,
-): boolean {
+/** The protected names that `label` or one of its `tokens` resembles. Ordinary words resemble nothing. */
+export function listSimilarNames(label: string, tokens: string[]): SimilarName[] {
+  const similarNames: SimilarName[] = [];
+  // The whole label covers names that the tokenizer splits: `wells-farg0`, `trustwalet`.
+  for (const token of tokens.length > 1 ? [...tokens, label] : tokens) {
+    const similarName = findSimilarName(token);
+    if (similarName && !isDictionaryWord(token) && !getKeywords().all.has(token))
+      similarNames.push(similarName);
+  }
+  return similarNames;
+}
+
+/** Many honest names are close to a protected one (`pcloud`, `batimes`), so similarity alone is not always enough. */
+function isImitation({ token, name, isConfusable }: SimilarName, label: HostLabel, suffix: string): boolean {
+  const hasKeyword = label.tokens.some((labelToken) => getKeywords().all.has(labelToken));
+  // `zpass` in `e-zpass` is part of a correctly spelled name.
+  if (token !== label.text && label.brandMention?.text.includes(token)) return false;
+  if (isConfusable) return token.length > MAX_ABBREVIATION_LENGTH || hasKeyword;
   if (name.isBrand && !name.isAmbiguous) {
     const hasSameInitial = getSkeleton(token)[0] === name.skeleton[0];
     return hasSameInitial || hasKeyword || name.token.length >= MIN_DISTINCTIVE_LENGTH;
   }
   const isWholeSiteName = !label.isSubdomain && token === label.text && /^[a-z]+$/.test(token);
-  return token[0] === name.token[0] && isWholeSiteName && !isDictionaryWord(name.token);
-}
-
-function findLookalikeToken(token: string, label: HostLabel, hasKeyword: boolean): Lookalike | undefined {
-  if (isDictionaryWord(token) || getKeywords().all.has(token)) return undefined;
-  if (token.length <= MAX_ABBREVIATION_LENGTH && !hasKeyword) return undefined;
-  const similarName = findSimilarName(token);
-  if (!similarName) return undefined;
-  const { name, isConfusable } = similarName;
-  if (isConfusable) return { name, text: token, kind: 'confusable' };
-  return isLikelyImitation(token, name, label, hasKeyword)
-    ? { name, text: token, kind: 'misspelling' }
-    : undefined;
+  const hasSameSuffix = name.owner.domain.endsWith(`.${suffix}`);
+  return isWholeSiteName && hasSameSuffix && token[0] === name.token[0] && !isDictionaryWord(name.token);
 }
 
 function findMistypedSuffix(label: HostLabel | undefined, suffix: string): Lookalike | undefined {
@@ -53,14 +53,14 @@ function findMistypedSuffix(label: HostLabel | undefined, suffix: string): Looka
 }
 
 export function findLookalike(labels: HostLabel[], suffix: string): Lookalike | undefined {
-  const hasKeyword = labels.some(({ tokens }) => tokens.some((token) => getKeywords().all.has(token)));
   for (const label of labels) {
-    const { text, tokens } = label;
-    // The whole label covers names that the tokenizer splits: `wells-farg0`, `trustwalet`.
-    for (const token of tokens.length > 1 ? [...tokens, text] : tokens) {
-      const lookalike = findLookalikeToken(token, label, hasKeyword);
-      if (lookalike) return lookalike;
-    }
+    const imitation = label.similarNames.find((similarName) => isImitation(similarName, label, suffix));
+    if (!imitation) continue;
+    return {
+      name: imitation.name,
+      text: imitation.token,
+      kind: imitation.isConfusable ? 'confusable' : 'misspelling',
+    };
   }
   return findMistypedSuffix(labels.at(-1), suffix);
 }

@@ -81,6 +81,7 @@ function isMisspelling(skeleton: string, name: ProtectedName): boolean {
 }
 
 export interface SimilarName {
+  token: string;
   name: ProtectedName;
   /** True if the token has the name's skeleton, and false if it is a few edits from it. */
   isConfusable: boolean;
@@ -92,10 +93,11 @@ export function findSimilarName(token: string): SimilarName | undefined {
   const { namesBySkeleton, namesByIndexKey } = getNameIndex();
   const skeleton = getSkeleton(token);
   const confusableName = namesBySkeleton.get(skeleton);
-  if (confusableName) return { name: confusableName, isConfusable: true };
+  if (confusableName) return { token, name: confusableName, isConfusable: true };
+  if (skeleton.length < MIN_LENGTH_FOR_ONE_EDIT - 1) return undefined;
   for (const key of listIndexKeys(skeleton)) {
     const name = namesByIndexKey.get(key)?.find((candidate) => isMisspelling(skeleton, candidate));
-    if (name) return { name, isConfusable: false };
+    if (name) return { token, name, isConfusable: false };
   }
   return undefined;
 }

@@ -3,6 +3,7 @@ import { getSite } from '../../url/hosts';
 import { normalizeUrl } from '../../url/normalizeUrl';
 import type { ParsedUrl } from '../../url/ParsedUrl';
 import { decodeQueryComponent, parseQueryParameters } from '../../url/query';
+import { decodeBase64Url } from './decodeBase64Url';
 import { proofpointWrapper } from './proofpoint';
 import type { RedirectWrapper } from './RedirectWrapper';
 
@@ -15,7 +16,7 @@ function createParameterWrapper(
   return {
     name,
     extractDestination(url) {
-      if (!addressPattern.test(url.hostname + url.pathname)) return undefined;
+      if (url.search === '' || !addressPattern.test(url.hostname + url.pathname)) return undefined;
       return parseQueryParameters(url.search).find(
         ([parameterName, value]) => parameterNames.includes(parameterName) && value.includes('.'),
       )?.[1];
@@ -56,6 +57,15 @@ const googleTranslateWrapper: RedirectWrapper = {
   },
 };
 
+/** Bing writes the destination as `a1` followed by base64url. */
+const bingWrapper: RedirectWrapper = {
+  name: 'Bing',
+  extractDestination(url) {
+    if (url.registrableDomain !== 'bing.com' || url.pathname !== '/ck/a') return undefined;
+    return decodeBase64Url(/[?&]u=a1([\w-]+)/.exec(url.search)?.[1] ?? '');
+  },
+};
+
 const WRAPPERS: RedirectWrapper[] = [
   createParameterWrapper(
     'Microsoft Safe Links',
@@ -75,6 +85,7 @@ const WRAPPERS: RedirectWrapper[] = [
   createPathWrapper('Google’s AMP cache', /^(?:[\w-]+\.)?cdn\.ampproject\.org\/[cv]\/(?:s\/)?(.+)/),
   restrictToGoogle(createParameterWrapper('Google Translate', /^translate\.google\.[a-z.]+\//, ['u'])),
   googleTranslateWrapper,
+  bingWrapper,
   createParameterWrapper('YouTube', /^(?:www\.|m\.)?youtube\.com\/redirect$/, ['q']),
   createParameterWrapper('Facebook', /^(?:\w+\.)?(?:facebook|messenger)\.com\/l\.php$/, ['u']),
   createParameterWrapper('Instagram', /^l\.(?:instagram\.com|threads\.(?:net|com))\//, ['u']),

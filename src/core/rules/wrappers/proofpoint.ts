@@ -1,4 +1,5 @@
 import { decodeQueryComponent, parseQueryParameters } from '../../url/query';
+import { decodeBase64Url } from './decodeBase64Url';
 import type { RedirectWrapper } from './RedirectWrapper';
 
 const HOSTNAME_PATTERN = /^urldefense\.(?:proofpoint\.com|com|us)$/;
@@ -10,15 +11,6 @@ const MIN_RUN_LENGTH = 2;
 /** `https-3A__a.test_b` gives `https://a.test/b`. */
 function decodeVersion2(encodedUrl: string): string {
   return decodeQueryComponent(encodedUrl.replace(/-/g, '%').replace(/_/g, '/'));
-}
-
-function decodeBase64Url(encodedText: string): string {
-  try {
-    return atob(encodedText.replace(/-/g, '+').replace(/_/g, '/'));
-  } catch {
-    // A truncated link still names its destination host.
-    return '';
-  }
 }
 
 /** Version 3 replaces special characters with `*` and appends them in base64. */
