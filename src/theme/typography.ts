@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** Android picks no weight within a loaded family, so each weight is its own family and `fontWeight` is unused. */
 export const fontFamilies = {
@@ -10,21 +10,18 @@ export const fontFamilies = {
   monoBold: 'JetBrainsMono_700Bold',
 } as const;
 
-/** Any text can hold an address, where a ligature would redraw `--`, `://` or `3x9` as other characters. */
-const fontVariant: TextStyle['fontVariant'] = ['no-common-ligatures', 'no-contextual'];
-
 export const typography = StyleSheet.create({
-  display: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.4, fontVariant },
-  title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2, fontVariant },
-  heading: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 24, fontVariant },
-  bodyBold: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 22, fontVariant },
-  bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22, fontVariant },
-  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22, fontVariant },
-  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 19, fontVariant },
-  caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 19, fontVariant },
-  label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16, fontVariant },
-  mono: { fontFamily: fontFamilies.mono, fontSize: 14, lineHeight: 22, fontVariant },
-  monoBold: { fontFamily: fontFamilies.monoBold, fontSize: 14, lineHeight: 22, fontVariant },
+  display: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.4 },
+  title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 24 },
+  bodyBold: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 19 },
+  caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 19 },
+  label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  mono: { fontFamily: fontFamilies.mono, fontSize: 14, lineHeight: 22 },
+  monoBold: { fontFamily: fontFamilies.monoBold, fontSize: 14, lineHeight: 22 },
 });
 
 export type TextVariant = keyof typeof typography;
