@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, spacing, useColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Reveal } from './Reveal';
 import { Touchable } from './Touchable';
 
@@ -28,7 +29,7 @@ export function Notice({
   return (
     <Reveal offsetY={-8} style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
-      <View style={styles.texts} aria-live="polite">
+      <LiveRegion style={styles.texts}>
         {title && (
           <AppText variant="bodyBold" color={tone}>
             {title}
@@ -44,7 +45,7 @@ export function Notice({
             <Icon name="chevron-forward" size={16} color={tone} />
           </Touchable>
         )}
-      </View>
+      </LiveRegion>
     </Reveal>
   );
 }

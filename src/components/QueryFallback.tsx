@@ -25,7 +25,13 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   }
   return (
     <View style={styles.loading}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.tones.primary.text} />
+      {/* On a phone, ActivityIndicator ignores `aria-*` props. */}
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        size="large"
+        color={colors.tones.primary.text}
+      />
     </View>
   );
 }

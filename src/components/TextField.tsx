@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing, typography, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -69,18 +70,12 @@ export function TextField({
         {trailing}
       </View>
       {errorMessage ? (
-        <View style={styles.error}>
+        <LiveRegion style={styles.error}>
           <Icon name="alert-circle" size={18} color="malicious" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color="malicious"
-            style={styles.errorText}
-          >
+          <AppText role="alert" variant="caption" color="malicious" style={styles.errorText}>
             {errorMessage}
           </AppText>
-        </View>
+        </LiveRegion>
       ) : null}
       {hint && !errorMessage ? (
         <AppText variant="caption" color="secondaryText">
