@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { navigateToTab } from '../components/navigateToTab';
 import { useServices } from '../hooks/useServices';
 import { useColors } from '../theme';
 import { SharedTextHandler } from './SharedTextHandler';
@@ -15,7 +16,7 @@ export function RootNavigator({ hasCompletedOnboarding }: { hasCompletedOnboardi
     () =>
       alertPresenter.subscribeToTaps((scanId) => {
         if (scanId) router.push(`/scan/${scanId}`);
-        else router.dismissTo('/shield');
+        else navigateToTab('/shield');
       }),
     [alertPresenter],
   );

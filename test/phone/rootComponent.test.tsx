@@ -79,6 +79,31 @@ test('tapping an alert of the headless task opens its result', async () => {
   expect(await screen.findByRole('heading', { name: RISKY_VERDICT })).toBeOnTheScreen();
 });
 
+describe('tapping an alert that has no scan opens Shield', () => {
+  async function tapTestWarning() {
+    await entry.services.shield.sendTestWarning();
+    const requests = nativeNotifications.listDisplayedRequests();
+    nativeNotifications.tapNotification(requests.find(({ identifier }) => identifier === 'shield-test'));
+  }
+
+  test('when it starts the app', async () => {
+    await tapTestWarning();
+
+    openApp();
+
+    expect(await screen.findByRole('tab', { name: 'Shield', selected: true })).toBeOnTheScreen();
+  });
+
+  test('while another tab is in front', async () => {
+    openApp();
+    await findHomeInput();
+
+    await act(tapTestWarning);
+
+    expect(await screen.findByRole('tab', { name: 'Shield', selected: true })).toBeOnTheScreen();
+  });
+});
+
 test('a deep link that starts the app opens Home', async () => {
   Linking.getInitialURL.mockResolvedValue('pretap://scan/1');
 
