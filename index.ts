@@ -1,15 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
-import { SHIELD_TASK_NAME } from './modules/notification-listener';
+import { getNotificationListenerModule, SHIELD_TASK_NAME } from './modules/notification-listener';
 import { createDeviceDependencies } from './src/platform/device/createDeviceDependencies';
+import { requestTasksInBackground } from './src/platform/device/requestTasksInBackground';
 import { createServices } from './src/services/createServices';
+import { waitForNetworkOperations } from './src/services/startup/waitForNetworkOperations';
 
 const services = createServices(createDeviceDependencies());
 
 async function runShieldTask(): Promise<void> {
   try {
     await services.startup.runBackgroundTask();
+    await waitForNetworkOperations(services.context.database);
   } catch {
     // React Native never finishes a rejected task. Untaken notifications stay queued for the next one.
   }
@@ -24,3 +27,6 @@ function Root(): ReactElement {
 
 AppRegistry.registerHeadlessTask(SHIELD_TASK_NAME, () => runShieldTask);
 registerRootComponent(Root);
+
+const listenerModule = getNotificationListenerModule();
+if (listenerModule) requestTasksInBackground(listenerModule, services.context.networkMonitor);

@@ -1,5 +1,7 @@
 import { bootPhoneEntry, seedDatabase } from './phoneEntry';
+import { parseUrl } from '../../src/core/url/parseUrl';
 import { createNodeFetch } from '../server/createNodeFetch';
+import { respondWithText } from '../server/responses';
 import { startTestServer } from '../server/startTestServer';
 import { nativeListener } from './nativeModules/nativeListener';
 import { nativeNotifications } from './nativeModules/nativeNotifications';
@@ -12,6 +14,8 @@ jest.mock('expo-router', () => {
 
 const { fetch: expoFetch } = require('expo/fetch');
 
+const RESPONSE_DELAY_MS = 300;
+
 let server;
 let entry;
 
@@ -19,6 +23,9 @@ const listAlertTitles = () => nativeNotifications.listDisplayedRequests().map(({
 
 beforeAll(async () => {
   server = await startTestServer();
+  server.setRoute('/delayed', (request, response) =>
+    setTimeout(respondWithText('bad.test'), RESPONSE_DELAY_MS, request, response),
+  );
   expoFetch.mockImplementation(createNodeFetch(() => `http://127.0.0.1:${server.port}`));
   await seedDatabase({ isShieldEnabled: true });
   entry = bootPhoneEntry();
@@ -52,6 +59,26 @@ test('the task ends only after the follow-up, which follows no redirect and send
     'http://203.0.113.8/landing',
     expect.objectContaining({ redirect: 'manual', credentials: 'omit' }),
   );
+});
+
+test('the task ends only after a full scan that the user started', async () => {
+  const scan = await entry.services.scans.startFullScan(parseUrl('http://shop.example/delayed'), {
+    trigger: 'manual',
+  });
+
+  await entry.runShieldTask();
+
+  expect((await entry.services.scans.getScanWithChildren(scan.id)).scan.status).toBe('done');
+});
+
+test('the task ends only after a feed refresh', async () => {
+  const { feeds } = entry.services;
+  const { feed } = await feeds.addFeed({ url: 'https://feeds.example/delayed', name: 'Feed', format: null });
+  void feeds.refreshFeed(feed.id);
+
+  await entry.runShieldTask();
+
+  expect((await feeds.listFeeds())[0].list.entryCount).toBe(1);
 });
 
 test('a safe link raises no alert', async () => {

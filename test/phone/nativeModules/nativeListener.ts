@@ -7,6 +7,7 @@ const createInitialState = () => ({
   droppedCount: 0,
   hasAccess: true,
   filter: { enabled: false, ignoredApps: [] as string[] },
+  taskRequestCount: 0,
   wakeRequest: null as { requiresWifi: boolean; delayMs: number } | null,
 });
 
@@ -27,6 +28,9 @@ const events = installNativeModule('NotificationListener', {
   isListenerConnected: () => state.hasAccess,
   requestRebind: () => undefined,
   openAccessSettings: async () => undefined,
+  async requestTask() {
+    state.taskRequestCount += 1;
+  },
   scheduleWake(requiresWifi: boolean, delayMs: number) {
     state.wakeRequest = { requiresWifi, delayMs };
   },
