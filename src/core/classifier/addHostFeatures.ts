@@ -25,6 +25,7 @@ function getSuffixKind({ url, siteKind, hasAbusedTopLevelDomain }: AnalyzedUrl):
   return topLevelDomain.length === COUNTRY_CODE_LENGTH ? 'country' : 'generic';
 }
 
+/** Returns the share of `text` that words cover, in fifths. */
 function addWordFeatures(features: FeatureVector, text: string): number {
   const { words, coverage } = segmentWords(text);
   features.addWords('hostWord', words, 0.5);

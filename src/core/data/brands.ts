@@ -2,6 +2,7 @@ import type { BrandReference } from '../model/finding';
 import { listParentDomains } from '../url/hosts';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { createLazyValue } from './createLazyValue';
+import { truncateHostname } from './hostnames';
 import { getKeywords } from './keywords';
 import { findHosting } from './sharedHosts';
 import { isCountrySuffix } from './topLevelDomains';
@@ -58,7 +59,7 @@ export function findBrandByDomain(domain: string): Brand | undefined {
 export function findBrandByHost(url: ParsedUrl): Brand | undefined {
   const hostingKind = findHosting(url)?.kind;
   if (hostingKind === 'customerSite' || hostingKind === 'pageHost') return undefined;
-  return listParentDomains(url.hostname).map(findBrandByDomain).find(Boolean);
+  return listParentDomains(truncateHostname(url.hostname)).map(findBrandByDomain).find(Boolean);
 }
 
 const UNSPACED_SCRIPT_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+/g;

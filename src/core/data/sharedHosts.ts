@@ -1,8 +1,8 @@
+import { listParentDomains } from '../url/hosts';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { createLazyValue } from './createLazyValue';
-import { removeWwwLabel } from './removeWwwLabel';
+import { removeWwwLabel, truncateHostname } from './hostnames';
 import { hasRestrictedSuffix } from './topLevelDomains';
-import { listParentDomains } from '../url/hosts';
 
 export interface Hosting {
   /**
@@ -29,7 +29,7 @@ const getHostLists = createLazyValue((): Record<ListName, Set<string>> => {
 /** `hostingDomains` adds the providers that the private section of the Public Suffix List lacks. */
 export function findHosting(url: ParsedUrl): Hosting | undefined {
   const { hostingDomains, pageHosts, documentHosts } = getHostLists();
-  const hostname = removeWwwLabel(url.hostname);
+  const hostname = removeWwwLabel(truncateHostname(url.hostname));
   if (pageHosts.has(hostname)) return { kind: 'pageHost', providerDomain: hostname };
   if (documentHosts.has(hostname) || hostingDomains.has(hostname)) {
     return { kind: 'documentHost', providerDomain: hostname };

@@ -1,6 +1,6 @@
-import { removeWwwLabel } from './removeWwwLabel';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { createLazyValue } from './createLazyValue';
+import { removeWwwLabel } from './hostnames';
 
 const getShorteners = createLazyValue(
   () =>

@@ -1,6 +1,6 @@
-import type { StaticRule } from './StaticRule';
 import { findBrandByDomain } from '../data/brands';
-import { removeWwwLabel } from '../data/removeWwwLabel';
+import { removeWwwLabel } from '../data/hostnames';
+import type { StaticRule } from './StaticRule';
 
 export const userInfoRule: StaticRule = {
   id: 'user-info',

@@ -1,6 +1,6 @@
 import { findBrandByHost } from '../../data/brands';
 import { isPopularDomain } from '../../data/popularDomains';
-import { removeWwwLabel } from '../../data/removeWwwLabel';
+import { removeWwwLabel, truncateHostname } from '../../data/hostnames';
 import { findHosting, type Hosting } from '../../data/sharedHosts';
 import { isShortener } from '../../data/shorteners';
 import { getTopLevelDomain, hasRestrictedSuffix, isAbusedTopLevelDomain } from '../../data/topLevelDomains';
@@ -12,9 +12,6 @@ import { findEmbeddedDomain, type EmbeddedDomain } from './findEmbeddedDomain';
 import { findLookalike, listSimilarNames, type Lookalike } from './findLookalike';
 import type { SimilarName } from './protectedNames';
 import { tokenizeName } from './tokenizeName';
-
-/** The DNS limit. A longer host opens nowhere, so the rest is not worth the time. */
-const MAX_HOSTNAME_LENGTH = 253;
 
 /**
  * `official`: a protected brand's own site, or one under a restricted suffix such as `gov`.
@@ -59,7 +56,7 @@ function getSiteKind(url: ParsedUrl, hosting: Hosting | undefined, embeddedLinks
 
 function listLabels(url: ParsedUrl, siteKind: SiteKind, suffix: string): HostLabel[] {
   if (siteKind !== 'unlisted' && siteKind !== 'customerSite' && siteKind !== 'popular') return [];
-  const texts = removeWwwLabel(url.unicodeHostname.slice(-MAX_HOSTNAME_LENGTH))
+  const texts = removeWwwLabel(truncateHostname(url.unicodeHostname))
     .split('.')
     .slice(0, -suffix.split('.').length);
   return (siteKind === 'popular' ? texts.slice(0, -1) : texts).map((text, index) => {
