@@ -115,6 +115,12 @@ test.describe('the collector reports', () => {
     });
   });
 
+  test('a logo by its file name, and no icon of a button or below a field', async ({ inspectPage }) => {
+    const { observations } = await inspectPage(`<img src="/img/bank_logo.4f2a.svg?v=2">
+      <button><img src="/google-logo.svg"> Google</button><input type="password"><img src="/facebook-logo.svg">`);
+    expect(observations.identityTexts).toEqual(['bank_logo']);
+  });
+
   const target = `${THIRD_PARTY}/landing?id=1`;
   const computedTarget = `atob('${btoa(target)}')`;
   const redirects = [

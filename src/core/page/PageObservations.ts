@@ -26,7 +26,7 @@ export interface PageForm {
 /** What a page contains, as seen by the HTML parser or by the collector in the sandbox. */
 export interface PageObservations {
   title: string;
-  /** Short texts by which a page says whose it is: h1 to h3, logo `alt` texts and `og:site_name`. */
+  /** Short texts by which a page says whose it is: h1 to h3, `og:site_name`, and logos' `alt` texts or file names. */
   identityTexts: string[];
   resources: PageResource[];
   forms: PageForm[];

@@ -25,13 +25,11 @@ export function evaluateRedirectTarget(url: ParsedUrl, isDestination: boolean): 
 function convertToRedirectFinding(finding: Finding, url: ParsedUrl, isDestination: boolean): Finding {
   const verb = isDestination ? 'ends at' : 'redirects to';
   const imitatedBrand = finding.evidence?.imitatedBrand;
-  const detail = finding.detail
-    .replace(/\bThis (link|address)\b/g, 'That address')
-    .replace(/\bthis (link|address)\b/g, 'that address');
+  const namesHost = finding.detail.includes(url.hostname);
   return {
     ...finding,
     category: 'redirect',
-    detail: `This link ${verb} ${url.hostname}. ${detail}`,
+    detail: namesHost ? finding.detail : `This link ${verb} ${url.hostname}. ${finding.detail}`,
     reason: `This link ${verb} ${describeTarget(finding)}`,
     evidence: { url: url.href, ...(imitatedBrand && { imitatedBrand }) },
   };

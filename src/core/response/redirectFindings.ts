@@ -82,7 +82,7 @@ export function createUnsupportedTargetFinding(location: string): Finding {
   return {
     category: 'redirect',
     ruleId: 'app-redirect',
-    severity: 'info',
+    severity: 'low',
     title: 'Opens another app',
     detail: `This link hands over to an app through a “${scheme}:” address. Pretap didn’t follow it, so what the app shows wasn’t checked.`,
     reason: 'This link opens another app.',

@@ -1,5 +1,6 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosStatic } from 'axios';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
+import { removeFragment, removeUserInfo } from '../../core/url/removeUrlParts';
 import type { FetchFunction, FetchInit, FetchResponse } from '../../platform/FetchFunction';
 import { rejectOnAbort } from './Deadline';
 import { HttpResponse } from './HttpResponse';
@@ -39,7 +40,8 @@ export class HttpClient {
     signal.addEventListener('abort', close);
     if (signal.aborted) close();
     try {
-      const request = this.instance.get<FetchResponse>(getRequestUrl(url), {
+      // User info would become an Authorization header.
+      const request = this.instance.get<FetchResponse>(removeFragment(removeUserInfo(url.href)), {
         headers,
         signal: controller.signal,
         fetchOptions: { bodySignal: controller.signal },
@@ -56,12 +58,6 @@ export class HttpClient {
 /** expo/fetch on Android reads a local file for any URL that starts with `http://filesystem.local`. */
 export function isLocalFileUrl(url: ParsedUrl): boolean {
   return url.hostname.startsWith('filesystem.local');
-}
-
-/** User info would become an Authorization header. */
-function getRequestUrl({ href, userInfo }: ParsedUrl): string {
-  const url = userInfo ? href.replace(/\/\/[^/]*@/, '//') : href;
-  return url.replace(/#.*/, '');
 }
 
 function createAxiosInstance(fetchFunction: FetchFunction): AxiosInstance {

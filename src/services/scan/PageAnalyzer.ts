@@ -14,6 +14,7 @@ import {
 import { escapeInvisibleCharacters } from '../../core/url/displayUrl';
 import { isPrivateHost, isSameSite } from '../../core/url/hosts';
 import { parseUrl } from '../../core/url/parseUrl';
+import { removeUserInfo } from '../../core/url/removeUrlParts';
 import type { PageInspector } from '../../platform/PageInspector';
 import { rejectOnAbort, type Deadline } from '../http/Deadline';
 import type { RedirectTarget } from '../http/redirects';
@@ -50,7 +51,7 @@ export class PageAnalyzer {
     const timeoutMs = Math.floor(deadline.getRemainingMs()) - SANDBOX_RESERVE_MS;
     log.report.scriptExecution = 'failed';
     if (timeoutMs <= 0 || signal.aborted) return null;
-    const request = { url: page.url.href, html: page.html, timeoutMs, signal };
+    const request = { url: removeUserInfo(page.url.href), html: page.html, timeoutMs, signal };
     const inspection = await rejectOnAbort(pageInspector.inspectPage(request), signal).catch(() => null);
     if (!inspection || inspection.status === 'unavailable') return null;
 
@@ -80,7 +81,9 @@ export class PageAnalyzer {
     const resources = page.resources.listResources();
     log.report.pageTitle = escapeInvisibleCharacters(content.title) || null;
     log.report.trackers = summarizeTrackers(resources, page.url);
-    log.addFindings(evaluateForms(content, page.url));
+    log.addFindings(
+      evaluateForms({ ...content, assetUrls: page.assetUrls, resources: page.resources }, page.url),
+    );
     if (page.hasSkippedTags || page.resources.hasOverflowed) log.addFindings([PARTIAL_ANALYSIS_FINDING]);
 
     const targets: IocTarget[] = [];

@@ -13,6 +13,7 @@ import {
 } from '../../core/response/redirectFindings';
 import { createCookieFindings, ScanCookieJar } from '../../core/response/ScanCookieJar';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
+import { removeFragment } from '../../core/url/removeUrlParts';
 import type { Deadline } from '../http/Deadline';
 import type { HttpClient } from '../http/HttpClient';
 import type { HttpResponse } from '../http/HttpResponse';
@@ -21,7 +22,7 @@ import { classifyRequestError, RequestError } from '../http/requestErrors';
 import type { IocMatcher } from '../ioc/IocMatcher';
 import type { ServiceContext } from '../ServiceContext';
 import { PageAnalyzer } from './PageAnalyzer';
-import { getRefreshTarget, PAGE_REQUEST_HEADERS, readPage, removeFragment } from './readPage';
+import { getRefreshTarget, PAGE_REQUEST_HEADERS, readPage } from './readPage';
 import { RequestPolicy, type VisitMode } from './RequestPolicy';
 import type { VisitLog } from './VisitLog';
 

@@ -149,6 +149,12 @@ describe('the sandbox', () => {
     ]);
   });
 
+  test('it does not get the link’s user info', async () => {
+    await runFullScan(device, 'https://ana:secret@site.example/landing');
+
+    expect(device.standIns.pageInspector.requests).toMatchObject([{ url: 'https://site.example/landing' }]);
+  });
+
   test('a tracker that a script adds is listed, and one that both see counts once', async () => {
     setInspection({
       resources: [

@@ -2,6 +2,7 @@ import type { ParsedPage } from '../../core/page/html/PageCollector';
 import { decodeHtml, parsePage } from '../../core/page/html/parsePage';
 import { parseRefreshLocation } from '../../core/response/parseRefresh';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
+import { removeFragment } from '../../core/url/removeUrlParts';
 import type { HttpResponse, ResponseBody } from '../http/HttpResponse';
 import { resolveRedirectTarget, type RedirectTarget } from '../http/redirects';
 
@@ -48,8 +49,4 @@ export function resolveClientRedirect(
   if (location === null) return null;
   const target = resolveRedirectTarget(location, baseUrl);
   return removeFragment(target.location) === removeFragment(pageUrl.href) ? null : target;
-}
-
-export function removeFragment(href: string): string {
-  return href.replace(/#.*/, '');
 }

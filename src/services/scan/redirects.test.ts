@@ -114,6 +114,25 @@ describe('static rules on later hops', () => {
     });
   });
 
+  test.each([
+    ['http://203.0.113.7/parcel', 'ip-host', '203.0.113.7'],
+    ['https://paypa1-login.example/landing', 'lookalike', 'paypa1-login.example'],
+  ])('the finding for a redirect to %s names its host once', async (location, ruleId, hostname) => {
+    const { detail } = findFinding(await scanRedirectTo(location), ruleId);
+
+    expect(detail.split(hostname)).toHaveLength(2);
+  });
+
+  test.each([
+    'https://login.microsoftonline.com/landing?redirect_uri=https%3A%2F%2Fsite.example%2Fcb',
+    'https://dev-x7k2p9qa.us.auth0.com/landing?state=hKFo2SBz',
+    'https://shop-prod.auth.eu-west-1.amazoncognito.com/landing?client_id=4h5k',
+  ])('a hand-off to the identity provider %s stays Safe', async (location) => {
+    device.extraHosts.add(new URL(location).hostname);
+
+    expect((await scanRedirectTo(location)).scan.verdict).toBe('safe');
+  });
+
   test('a drop to http over several hops is one finding', async () => {
     const { findings } = await runFullScan(device, 'https://site.example/to-ip');
 

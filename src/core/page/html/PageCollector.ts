@@ -4,6 +4,7 @@ import { parseUrl } from '../../url/parseUrl';
 import type { FormField, PageForm, PageObservations, ResourceKind } from '../PageObservations';
 import { ResourceSet } from '../ResourceSet';
 import {
+  findChatBotUrl,
   findLoadedScriptUrls,
   findRedirectStubLocation,
   isExecutableScriptType,
@@ -19,11 +20,16 @@ const MAX_ACTION_LENGTH = 500;
 const MAX_IDENTITY_TEXT_COUNT = 20;
 const MAX_TEXT_SOURCE_LENGTH = 1000;
 const MAX_TEXT_LENGTH = 200;
+const MAX_ASSET_COUNT = 20;
+/** An image's label is the text before the next of these tags. */
+const LABEL_END_PATTERN = /<\/?(?:a|br|button|div|form|h[1-6]|img|input|label|li|p|script|style|td)\b/i;
 const IGNORED_INPUT_TYPES = ['hidden', 'submit', 'button', 'reset', 'image', 'checkbox', 'radio'];
 
 /** What the HTML alone shows. */
 export interface ParsedPage extends Pick<PageObservations, 'title' | 'identityTexts' | 'forms'> {
   resources: ResourceSet;
+  /** The favicons and stylesheets that have an absolute URL. */
+  assetUrls: ParsedUrl[];
   /** What relative URLs resolve against: the page's URL or its `<base>`. */
   baseUrl: string;
   /** The unresolved target of a meta refresh or of a script that does nothing but redirect. */
@@ -40,6 +46,8 @@ export class PageCollector {
   private readonly formlessInputs: PageForm;
   private openForm: PageForm | null = null;
   private isInNoscript = false;
+  private isInSvg = false;
+  private hasField = false;
 
   constructor(
     private readonly html: string,
@@ -51,6 +59,7 @@ export class PageCollector {
       identityTexts: [],
       forms: [this.formlessInputs],
       resources: new ResourceSet(),
+      assetUrls: [],
       baseUrl: url.href,
       redirectLocation: null,
       hasObfuscatedScript: false,
@@ -68,32 +77,33 @@ export class PageCollector {
         this.openForm = null;
         return;
       case 'title':
-        // A later title is the label of an SVG icon.
-        if (!this.tagCounts.has('svg')) this.page.title ||= readText(tag.content);
+        if (!this.isInSvg) this.page.title ||= readText(tag.content);
         return;
       case 'svg':
-        this.tagCounts.set('svg', 1);
+      case '/svg':
+        this.isInSvg = tag.name === 'svg' && !tag.source.endsWith('/>');
         return;
       case 'h1':
       case 'h2':
       case 'h3':
-        if (this.countTag('heading') <= MAX_IDENTITY_TEXT_COUNT) this.addHeading(tag);
+        if (this.incrementTagCount('heading') <= MAX_IDENTITY_TEXT_COUNT) this.addHeading(tag);
         return;
       case 'style':
         return;
       default:
-        if (this.countTag(tag.name) <= MAX_TAGS_PER_NAME) this.addElement(tag, parseAttributes(tag.source));
+        if (this.incrementTagCount(tag.name) <= MAX_TAGS_PER_NAME)
+          this.addElement(tag, parseAttributes(tag.source));
         else this.page.hasSkippedTags = true;
     }
   }
 
-  private countTag(name: string): number {
+  private incrementTagCount(name: string): number {
     const count = (this.tagCounts.get(name) ?? 0) + 1;
     this.tagCounts.set(name, count);
     return count;
   }
 
-  private addElement({ name, content }: Tag, attributes: Attributes): void {
+  private addElement({ name, content, endIndex }: Tag, attributes: Attributes): void {
     switch (name) {
       case 'script':
         if (!isExecutableScriptType(attributes.type)) return;
@@ -103,7 +113,9 @@ export class PageCollector {
       case 'frame':
         return this.addResource('frame', attributes.src);
       case 'img':
-        return this.addImage(attributes);
+        return this.addImage(attributes, endIndex);
+      case 'link':
+        return this.addAsset(attributes);
       case 'form':
         return this.addForm(attributes);
       case 'input':
@@ -113,7 +125,7 @@ export class PageCollector {
         return this.addMeta(attributes);
       case 'base':
         // Only the first base element with an href counts.
-        if (!attributes.href || this.countTag('base[href]') > 1) return;
+        if (!attributes.href || this.incrementTagCount('base[href]') > 1) return;
         this.page.baseUrl = parseUrl(attributes.href, this.url.href)?.href ?? this.url.href;
     }
   }
@@ -125,14 +137,29 @@ export class PageCollector {
   private addInlineScript(code: string): void {
     const { page } = this;
     for (const url of findLoadedScriptUrls(code)) this.addResource('script', url);
+    this.addResource('connection', findChatBotUrl(code));
     page.hasObfuscatedScript ||= isObfuscatedScript(code);
     if (!this.isInNoscript) page.redirectLocation ??= findRedirectStubLocation(code);
   }
 
-  private addImage({ src = '', alt = '', id = '', class: className = '' }: Attributes): void {
+  private addImage(
+    { src = '', alt = '', id = '', class: className = '' }: Attributes,
+    endIndex: number,
+  ): void {
     // A relative image is the site's own, so it is no tracker.
     if (src.includes('//')) this.addResource('image', src);
-    if (alt && /logo/i.test(`${alt} ${id} ${className} ${src}`)) this.addIdentityText(alt);
+    // An image after a field, or with a label, is a sign-in option, a payment method or a social link.
+    if (this.hasField || this.page.identityTexts.length >= MAX_IDENTITY_TEXT_COUNT) return;
+    const isLogo = this.page.identityTexts.length === 0 || /logo/i.test(`${alt} ${id} ${className} ${src}`);
+    if (!isLogo || this.readTextUntil(endIndex, LABEL_END_PATTERN)) return;
+    this.addIdentityText(/^(?:logo)?$/i.test(alt) ? getFileStem(src) : alt);
+  }
+
+  private addAsset({ rel = '', href = '' }: Attributes): void {
+    const { assetUrls, baseUrl } = this.page;
+    if (!/icon|stylesheet/i.test(rel) || !href.includes('//') || assetUrls.length >= MAX_ASSET_COUNT) return;
+    const url = parseUrl(href, baseUrl);
+    if (url) assetUrls.push(url);
   }
 
   private addForm(attributes: Attributes): void {
@@ -150,7 +177,9 @@ export class PageCollector {
 
   private addField({ type = '', name = '', id = '', autocomplete = '', placeholder = '' }: Attributes): void {
     const field: FormField = { type: type.toLowerCase(), name, id, autocomplete, placeholder };
-    if (!IGNORED_INPUT_TYPES.includes(field.type)) (this.openForm ?? this.formlessInputs).fields.push(field);
+    if (IGNORED_INPUT_TYPES.includes(field.type)) return;
+    this.hasField = true;
+    (this.openForm ?? this.formlessInputs).fields.push(field);
   }
 
   private addMeta({ 'http-equiv': httpEquiv, property, content = '' }: Attributes): void {
@@ -162,8 +191,14 @@ export class PageCollector {
   }
 
   private addHeading({ endIndex }: Tag): void {
-    const [source = ''] = this.html.slice(endIndex, endIndex + MAX_TEXT_SOURCE_LENGTH).split(/<\/h[1-6]/i);
-    this.addIdentityText(readText(source));
+    this.addIdentityText(this.readTextUntil(endIndex, /<\/h[1-6]/i));
+  }
+
+  private readTextUntil(startIndex: number, endPattern: RegExp): string {
+    const [source = ''] = this.html
+      .slice(startIndex, startIndex + MAX_TEXT_SOURCE_LENGTH)
+      .split(endPattern, 1);
+    return readText(source);
   }
 
   private addIdentityText(text: string): void {
@@ -175,4 +210,9 @@ export class PageCollector {
 
 function readText(source: string): string {
   return parseText(source.trimStart().slice(0, MAX_TEXT_SOURCE_LENGTH)).slice(0, MAX_TEXT_LENGTH);
+}
+
+/** `img/paypal-logo.svg?v=2` gives `paypal-logo`. A data URL gives an empty string. */
+function getFileStem(src: string): string {
+  return /([\w@-]{1,60})(?:\.\w+)+$/.exec(src.replace(/[?#][^]*/, '').slice(-100))?.[1] ?? '';
 }

@@ -4,6 +4,7 @@ const MAX_REDIRECT_STUB_LENGTH = 5000;
 
 const URL_LITERAL_PATTERN = /(src\s*=\s*)?["'`]((?:https?:)?\/\/[^\s"'`\\]{4,2000})/g;
 const SCRIPT_PATH_PATTERN = /\.js(?:[?#/]|$)|\/hotjar-/;
+const CHAT_BOT_URL_PATTERN = /https:\/\/(?:api\.telegram\.org\/bot|discord(?:app)?\.com\/api\/webhooks)/;
 const NAVIGATION_PATTERN =
   /\blocation(?:(?:\.href)?\s*=\s*|\.(?:replace|assign)\(\s*)(["'])([^"'\n]{1,4000})\1(?!\s*\+)/;
 const CONTROL_FLOW_PATTERN = /[{?]|&&|\|\||=>|\b(?:if|setTimeout)\b|^[ \t]*\/[/*]/m;
@@ -34,6 +35,11 @@ export function findLoadedScriptUrls(code: string): string[] {
   return [...code.matchAll(URL_LITERAL_PATTERN)]
     .filter(([, srcAssignment, url = '']) => srcAssignment !== undefined || SCRIPT_PATH_PATTERN.test(url))
     .map(([, , url = '']) => url);
+}
+
+/** Scam kits without a server send what is typed to a chat bot. The result stops before the bot's token. */
+export function findChatBotUrl(code: string): string | undefined {
+  return CHAT_BOT_URL_PATTERN.exec(code)?.[0];
 }
 
 /** The target of a script that navigates unconditionally, as the pages of t.co and of many scam kits do. */

@@ -3,8 +3,8 @@
 // skip that markup inside the regular expression engine. No pattern can fail after it has consumed input,
 // so none backtracks, and each repeats a bounded number of times.
 const RELEVANT_NAMES =
-  'script|style|title|textarea|noscript|iframe|frame|img|form|input|meta|base|svg|h[1-3]';
-const RELEVANT_TAG_START = String.raw`<(?:(${RELEVANT_NAMES})|(\/(?:form|noscript)))(?=[\t\n\f\r />])`;
+  'script|style|title|textarea|noscript|iframe|frame|img|form|input|meta|link|base|svg|h[1-3]';
+const RELEVANT_TAG_START = String.raw`<(?:(${RELEVANT_NAMES})|(\/(?:form|noscript|svg)))(?=[\t\n\f\r />])`;
 const SPACE = String.raw`\t\n\f\r `;
 const VALUE = String.raw`[${SPACE}]*=[${SPACE}]*(?:"[^"]*"?|'[^']*'?|[^${SPACE}>]*)`;
 const ATTRIBUTES = `(?:[${SPACE}/]+|[^>][^${SPACE}/>=]*(?:${VALUE})?){0,1000}>?`;

@@ -4,6 +4,11 @@ import { parsePage } from '../html/parsePage';
 import { evaluateForms } from './evaluateForms';
 
 const LOGIN_FIELDS = '<input name="email"><input type="password">';
+const CARD_FIELDS = '<input name="cardNumber"><input name="cvv">';
+
+function createLink(rel, href) {
+  return `<link rel="${rel}" href="${href}">`;
+}
 
 function createLogo(alt) {
   return `<img class="logo" alt="${alt}">`;
@@ -34,8 +39,40 @@ test.each([
   ],
   ['a random title and a heading', createPage('x81 kq', '<h1>Sign in to PayPal</h1>')],
   ['its host name as the title', createPage('green-basket.example', '<h1>Sign in to PayPal</h1>')],
-  ['a card form', createPage('DHL - Pay redelivery fee', '', '<input name="cardNumber"><input name="cvv">')],
+  ['a card form', createPage('DHL - Pay redelivery fee', '', CARD_FIELDS)],
   ['a password in a text field', createPage('PayPal Login', '', '<input placeholder="Password">')],
+  [
+    'the name only in its logo’s file name',
+    createPage('Sign in', '<img src="a/microsoft_logo_ee5c8d9f.svg?v=2">'),
+  ],
+  ['a logo file named for a word', createPage('Sign in', '<img src="chase-logo-white@2x.png" alt="logo">')],
+  ['the name only in its first image’s alt text', createPage('Login', '<img src="a.png" alt="Netflix">')],
+  [
+    'the brand’s own favicon',
+    createPage('Sign in', createLink('shortcut icon', 'https://www.paypalobjects.com/a.ico')),
+  ],
+  [
+    'the brand’s own stylesheet',
+    createPage('Online Banking', createLink('stylesheet', '//www.wellsfargo.com/a.css')),
+  ],
+  [
+    'a slogan and the brand’s favicon',
+    createPage('Netflix - Watch TV Shows', createLink('icon', '//netflix.com/a.ico')),
+  ],
+  [
+    'a slogan, the logo and a sign-in heading',
+    createPage('Netflix - Watch TV Shows', `${createLogo('Netflix')}<h1>Sign In</h1>`),
+  ],
+  ['a slogan and a card form', createPage('USPS - Priority Mail Express', '', CARD_FIELDS)],
+  ['Cyrillic letters in the name', createPage('\u0420ay\u0420al Login')],
+  ['an SVG before its title', `<svg></svg>${createPage('PayPal Login')}`],
+  ['a Spanish card form', createPage('Correos - Pago', '', '<input placeholder="Número de tarjeta">')],
+  ['a German card form', createPage('DHL Zahlung', '', '<input placeholder="Kartennummer">')],
+  [
+    'a card form known by its expiry field',
+    createPage('Netflix', '', '<input name="n"><input placeholder="MM/YY">'),
+  ],
+  ['a one-time code field', createPage('PayPal - Verify your identity', '', '<input name="otp">')],
 ])('a copy of a brand’s page with %s is Malicious', async (_name, html) => {
   expect(assessFindings(await evaluateHtml(html)).verdict).toBe('malicious');
 });
@@ -71,6 +108,30 @@ test.each([
     createPage('Pay', '', '<input name="cvc">', 'https://secure.authorize.net/pay'),
   ],
   ['a form that a script handles', createPage('Log in', '', LOGIN_FIELDS, 'javascript:void(0)')],
+  ['a card network’s logo', createPage('Checkout', createLogo('Visa'), CARD_FIELDS)],
+  ['a PayPal logo over its card form', createPage('Checkout', createLogo('PayPal'), CARD_FIELDS)],
+  [
+    'an icon on a Google button',
+    createPage('Login', `<button>${createLogo('Google')} <span>Google</span></button>`),
+  ],
+  ['a social logo below its form', createPage('My account') + createLogo('Facebook')],
+  ['a provider’s logo after its own', createPage('Login', `<img src="/logo.png">${createLogo('Microsoft')}`)],
+  [
+    'a provider’s stylesheet',
+    createPage('Login', createLink('stylesheet', 'https://accounts.google.com/gsi/style')),
+  ],
+  [
+    'a favicon on its shop platform',
+    createPage('Login', createLink('icon', 'https://cdn.shopify.com/s/favicon.png')),
+  ],
+  [
+    'a search box that suggests a seed phrase',
+    createPage('Tips', '', '<input name="q" placeholder="Try seed phrase">'),
+  ],
+  [
+    'a boarding pass field',
+    createPage('Check in', '', '<input placeholder="Boarding pass">', 'https://other.example/'),
+  ],
 ])('an ordinary page with %s has no finding', async (_name, html) => {
   expect(await evaluateHtml(html)).toEqual([]);
 });
@@ -137,6 +198,24 @@ test.each([
     'a recovery phrase',
     createPage('Sync', '', '<textarea placeholder="Recovery phrase"></textarea>'),
     'recovery-phrase-form',
+    'high',
+  ],
+  [
+    'a phone number as the first step',
+    createPage('WhatsApp Login', '', '<input type="tel">'),
+    'brand-credential-form',
+    'high',
+  ],
+  [
+    'a shop’s page titled with a brand alone',
+    createPage('Apple', createLogo('Green Basket')),
+    'brand-credential-form',
+    'medium',
+  ],
+  [
+    'a password beside a script that calls a chat bot',
+    createPage('Log in', '<script>fetch(`https://api.telegram.org/bot${token}/sendMessage`)</script>'),
+    'cross-site-credential-form',
     'high',
   ],
 ])('%s is a finding', async (_name, html, ruleId, severity) => {

@@ -2,16 +2,18 @@ import type { Finding } from '../../model/finding';
 import { getSite, isPrivateHost, isSameSite } from '../../url/hosts';
 import type { ParsedUrl } from '../../url/ParsedUrl';
 import { parseUrl } from '../../url/parseUrl';
+import { findChatBotUrl } from '../html/inlineScripts';
 import type { PageObservations } from '../PageObservations';
-import { classifyForm, type RequestedData } from './classifyForm';
+import type { ResourceSet } from '../ResourceSet';
+import { classifyFields, type RequestedData } from './classifyFields';
 import { findBrandClaim, type PageIdentity } from './findBrandClaim';
 import { isEstablishedSite } from './isEstablishedSite';
 
-/** The most sensitive first. */
 const DATA_LABELS: Record<RequestedData, string> = {
   recoveryPhrase: 'wallet’s recovery phrase',
   card: 'card details',
   password: 'password',
+  oneTimeCode: 'verification code',
   username: 'sign-in details',
 };
 
@@ -33,32 +35,40 @@ const RECOVERY_PHRASE_FINDING: Finding = {
   reason: 'This page asks for your wallet’s recovery phrase.',
 };
 
+interface FormPage extends PageIdentity, Pick<PageObservations, 'forms'> {
+  resources: ResourceSet;
+}
+
 /** Judges what a page's forms ask for, under whose name, and where they send it. */
-export function evaluateForms(
-  page: Pick<PageObservations, 'title' | 'identityTexts' | 'forms'>,
-  url: ParsedUrl,
-): Finding[] {
+export function evaluateForms(page: FormPage, url: ParsedUrl): Finding[] {
   const findings: (Finding | null)[] = [];
-  const requestedKinds = new Set<RequestedData>();
-  for (const form of page.forms) {
-    const requestedData = classifyForm(form);
-    if (requestedData) requestedKinds.add(requestedData);
+  const mostSensitiveData = classifyFields(page.forms.flatMap((form) => form.fields));
+  if (mostSensitiveData && !isEstablishedSite(url)) {
+    findings.push(checkBrandClaim(page, url, mostSensitiveData));
+    if (mostSensitiveData === 'recoveryPhrase') findings.push(RECOVERY_PHRASE_FINDING);
+    const chatBotUrl = findChatBotConnection(page.resources);
+    if (chatBotUrl && mostSensitiveData !== 'username') {
+      findings.push(checkRecipient(chatBotUrl, url, DATA_LABELS[mostSensitiveData]));
+    }
+  }
+  for (const { fields, actionUrl } of page.forms) {
+    const requestedData = classifyFields(fields);
     if (!requestedData || requestedData === 'username') continue;
     const label = DATA_LABELS[requestedData];
-    findings.push(checkRecipient(form.actionUrl, url, label), checkEncryption(form.actionUrl, url, label));
-  }
-  if (!isEstablishedSite(url)) {
-    if (requestedKinds.has('recoveryPhrase')) findings.push(RECOVERY_PHRASE_FINDING);
-    const mostSensitiveData = (Object.keys(DATA_LABELS) as RequestedData[]).find((kind) =>
-      requestedKinds.has(kind),
-    );
-    if (mostSensitiveData) findings.unshift(checkBrandClaim(page, url, mostSensitiveData));
+    findings.push(checkRecipient(actionUrl, url, label), checkEncryption(actionUrl, url, label));
   }
   return findings.filter((finding) => finding !== null);
 }
 
+function findChatBotConnection(resources: ResourceSet): string | undefined {
+  return resources
+    .listResources()
+    .map(({ kind, url }) => (kind === 'connection' ? findChatBotUrl(url.href) : undefined))
+    .find(Boolean);
+}
+
 function checkBrandClaim(page: PageIdentity, url: ParsedUrl, requestedData: RequestedData): Finding | null {
-  const claim = findBrandClaim(page, url);
+  const claim = findBrandClaim(page, url, requestedData === 'card');
   if (!claim) return null;
   const isExplicit = claim.strength === 'explicit';
   const asksForSecret = requestedData !== 'username';

@@ -1,4 +1,4 @@
-import type { Brand } from '../../data/brands';
+import { findBrandByHost, type Brand } from '../../data/brands';
 import { isUserContentHost } from '../../data/sharedHosts';
 import { getSite } from '../../url/hosts';
 import type { ParsedUrl } from '../../url/ParsedUrl';
@@ -12,7 +12,17 @@ const EDITORIAL_PATTERN = /\b(?:how|why|what|guide|review|scam|outage|down)\b/i;
 const SELF_HOSTED_PRODUCT_PATTERN =
   /\b(?:gitlab|wordpress|roundcube|zimbra|cpanel|webmail|nextcloud)\b|^outlook(?: web app)?$/i;
 
-export type PageIdentity = Pick<PageObservations, 'title' | 'identityTexts'>;
+/** A checkout shows these brands' logos without claiming to be them. */
+const PAYMENT_METHOD_PATTERN =
+  /^(?:Visa|Mastercard|American Express|Discover|JCB|PayPal|Stripe|Square|Klarna|Apple|Google)$/;
+/** These brands serve their customers' favicons, and fonts and widgets for any site. */
+const ASSET_PROVIDER_PATTERN =
+  /^(?:Adobe|Alibaba|Amazon|Discord|Dropbox|Facebook|GitHub|GoDaddy|Google|IONOS|Klarna|Okta|OVHcloud|Shopify|Square|Stripe|Yahoo|Yandex|Zoho)$/;
+
+export interface PageIdentity extends Pick<PageObservations, 'title' | 'identityTexts'> {
+  /** The page's favicons and stylesheets. */
+  assetUrls: ParsedUrl[];
+}
 
 export interface BrandClaim {
   brand: Brand;
@@ -23,19 +33,49 @@ export interface BrandClaim {
 }
 
 /** The brand that a page presents itself as. Merely naming one, as a news story or a pay button does, is no claim. */
-export function findBrandClaim(page: PageIdentity, url: ParsedUrl): BrandClaim | null {
+export function findBrandClaim(page: PageIdentity, url: ParsedUrl, asksForCard: boolean): BrandClaim | null {
   // As a title, unlike on a button, "Sign in with your Apple ID" describes the whole page.
   const titlePhrase = analyzePhrase(page.title.replace(/\bwith your\b/i, 'your'));
   const { brand, hasAction, otherWordCount } = titlePhrase;
+  const namesItself = namesOwnSite(page, url);
   if (brand && otherWordCount === 0) {
     const isSelfHosted = SELF_HOSTED_PRODUCT_PATTERN.test(page.title) && !url.isIp && !isUserContentHost(url);
-    return { brand, hasAction, strength: isSelfHosted ? 'partial' : 'explicit' };
+    const isCategoryPage = namesItself && !hasAction && !asksForCard;
+    return { brand, hasAction, strength: isSelfHosted || isCategoryPage ? 'partial' : 'explicit' };
   }
-  const namesItself = namesOwnSite(page, url);
-  return (
-    findHeadingClaim(page.identityTexts, titlePhrase, namesItself) ??
-    (namesItself ? null : findPartialClaim(page.title))
-  );
+  const isOwnClaim = (claim: BrandClaim | null): claim is BrandClaim =>
+    claim !== null && !(asksForCard && PAYMENT_METHOD_PATTERN.test(claim.brand.name));
+  const headingClaim = findHeadingClaim(page.identityTexts, titlePhrase, namesItself);
+  if (isOwnClaim(headingClaim)) return headingClaim;
+  if (namesItself) return null;
+  const claim = findTitleOrAssetClaim(page, titlePhrase, asksForCard);
+  return isOwnClaim(claim) ? claim : null;
+}
+
+/** A title with a slogan, or a file from a brand's own site, is a partial claim until something confirms it. */
+function findTitleOrAssetClaim(
+  page: PageIdentity,
+  titlePhrase: Phrase,
+  asksForCard: boolean,
+): BrandClaim | null {
+  const assetBrand = page.assetUrls
+    .map(findBrandByHost)
+    .find((brand) => brand && !ASSET_PROVIDER_PATTERN.test(brand.name));
+  const titlePart = findBrandTitlePart(page.title);
+  const brand = titlePart?.brand ?? assetBrand;
+  if (!brand) return null;
+  const [logoText = '', headingText = ''] = page.identityTexts;
+  const heading = analyzePhrase(headingText);
+  const hasSignInLayout =
+    analyzePhrase(logoText).brand === brand && heading.hasAction && heading.otherWordCount === 0;
+  const isConfirmed = titlePart
+    ? asksForCard || assetBrand === brand || hasSignInLayout
+    : titlePhrase.otherWordCount === 0;
+  return {
+    brand,
+    hasAction: titlePhrase.hasAction || hasSignInLayout,
+    strength: isConfirmed ? 'explicit' : 'partial',
+  };
 }
 
 function findHeadingClaim(texts: string[], titlePhrase: Phrase, namesItself: boolean): BrandClaim | null {
@@ -53,14 +93,13 @@ function findHeadingClaim(texts: string[], titlePhrase: Phrase, namesItself: boo
   return { brand: phrase.brand, hasAction: phrase.hasAction || titlePhrase.hasAction, strength: 'explicit' };
 }
 
-/** One part of the title is a brand's name, as in "Netflix - Watch TV Shows Online". */
-function findPartialClaim(title: string): BrandClaim | null {
-  if (EDITORIAL_PATTERN.test(title)) return null;
-  const phrase = title
+/** The part of a title that is a brand's name, as in "Netflix - Watch TV Shows Online". */
+function findBrandTitlePart(title: string): Phrase | undefined {
+  if (EDITORIAL_PATTERN.test(title)) return undefined;
+  return title
     .split(TITLE_SEPARATOR_PATTERN)
     .map(analyzePhrase)
     .find(({ brand, hasAction, otherWordCount }) => brand && otherWordCount <= (hasAction ? 1 : 0));
-  return phrase?.brand ? { brand: phrase.brand, hasAction: phrase.hasAction, strength: 'partial' } : null;
 }
 
 /** True if the page shows its site's own name, as "Bob's Sports" on bobs-sports.example does. */

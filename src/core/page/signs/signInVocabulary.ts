@@ -9,14 +9,15 @@ export const ACTION_WORDS = createWordSet(`
   recover recovery suspended locked limited banking wallet connect redelivery fee refund
   anmelden anmeldung einloggen loggen konto connexion connectez connecter identifiez identification compte
   iniciar inicia sesion cuenta entrar sessao conta acesse accedi accesso inloggen aanmelden zaloguj logowanie
+  zahlung bezahlen paiement payer pago pagar pagamento betalen betaling
 `);
 
 /** Words that add no subject of their own to such a heading. "With" is absent: "Sign in with Google" claims nothing. */
 export const FILLER_WORDS = createWordSet(`
   a an the to in into on up or and of for your you my our please now here welcome back continue enter use view manage access
-  is has been required page home portal online official logo icon center centre service services customer
+  is has been required page home portal online official center centre service services customer
   member user client personal business information info details method card email mail webmail web app mobile
-  bank delivery package parcel com www inc ltd
+  bank delivery package parcel shipment address tracking results com www inc ltd
   sie sich bei ein ihr ihrem mein willkommen oder vous votre mon se ou bienvenue espace en su tu mi o de
   na sua no al il tuo bij je uw mijn do
 `);

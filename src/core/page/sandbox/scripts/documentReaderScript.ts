@@ -3,17 +3,33 @@
  * prototype methods, because a field named "action" or an image named "title" shadows the property.
  */
 export const DOCUMENT_READER_SCRIPT = String.raw`
-  const IDENTITY_SELECTOR =
-    'h1, h2, h3, meta[property="og:site_name"], img[alt*=logo i], img[src*=logo i], img[class*=logo i], img[id*=logo i]';
+  const IDENTITY_SELECTOR = 'h1, h2, h3, meta[property="og:site_name"], img, input, textarea';
   const EXECUTABLE_SCRIPT_SELECTOR =
     'script[src]:not([nomodule]):is(:not([type]), [type=""], [type=module], [type$=javascript i])';
   const IGNORED_FIELD_TYPES = ['hidden', 'submit', 'button', 'reset', 'image', 'checkbox', 'radio'];
   const FIELD_ATTRIBUTES = ['type', 'name', 'id', 'autocomplete', 'placeholder'];
 
+  // The rules for a logo are those of PageCollector.addImage.
+  function readLogoText(image, isFirstText) {
+    const src = getAttribute(image, 'src') ?? '';
+    const isLogo = isFirstText || /logo/i.test([image.alt, image.id, image.className, src].join(' '));
+    const label = image.closest('a, button')?.textContent ?? image.nextSibling?.nodeValue;
+    if (!isLogo || label?.trim()) return '';
+    if (!/^(?:logo)?$/i.test(image.alt)) return image.alt;
+    return /([\w@-]{1,60})(?:\.\w+)+$/.exec(src.replace(/[?#][^]*/, '').slice(-100))?.[1];
+  }
+
   function readIdentityTexts(root) {
+    let hasField = false;
+    let hasText = false;
     for (const element of queryAll(root, IDENTITY_SELECTOR)) {
-      const text = truncateText(element.alt ?? element.content ?? element.textContent);
-      if (text) reportEvent({ type: 'identityText', text }, { identityText: LIMITS.maxIdentityTexts });
+      let text = '';
+      if (element.matches('input, textarea')) hasField ||= !IGNORED_FIELD_TYPES.includes(element.type);
+      else if (!element.matches('img')) text = truncateText(element.content ?? element.textContent);
+      else if (!hasField) text = truncateText(readLogoText(element, !hasText));
+      if (!text) continue;
+      hasText = true;
+      reportEvent({ type: 'identityText', text }, { identityText: LIMITS.maxIdentityTexts });
     }
   }
 
