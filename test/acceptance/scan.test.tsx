@@ -37,7 +37,7 @@ test('check 4: the Redirects tab lists 3 hops with status codes, ending at the f
     '301, https://start.example/chain',
     '302, https://start.example/chain/2',
     '307, https://links.example/chain/3',
-    '200, https://shop.example/landing, final page',
+    '200, https://shop.example/landing, Final page: “Example page”',
   ]);
 });
 

@@ -14,6 +14,12 @@ test('home', async ({ page, openApp, capture }) => {
   await capture('home-offline-error');
 });
 
+test('pasted message', async ({ page, openApp, capture }) => {
+  await openApp();
+  await page.getByLabel('Link or message').fill('Parcel on hold.\nPay the fee:\nparcel-fee.top/track');
+  await capture('home-message');
+});
+
 test('several links', async ({ page, openApp, capture }) => {
   await openApp();
   await scanFromHome(

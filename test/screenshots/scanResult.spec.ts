@@ -48,7 +48,7 @@ test('cookies', async ({ page, openApp, capture }) => {
   await scanFromHome(page, 'shop.example/cookies', 'Full scan');
   await waitForResult(page);
   await openTab(page, 'Headers');
-  await page.getByText('Contacted during this scan').scrollIntoViewIfNeeded();
+  await page.getByText('1 cookie without Secure').scrollIntoViewIfNeeded();
   await capture('result-cookies');
 });
 

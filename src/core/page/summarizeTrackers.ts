@@ -2,13 +2,13 @@ import { findTrackerByHostname, TRACKER_PURPOSES } from '../data/trackers';
 import type { Finding } from '../model/finding';
 import type { TrackerSummary } from '../model/visitReport';
 import { formatCount } from '../text/formatCount';
+import { formatNameList } from '../text/formatNameList';
 import { isSameSite } from '../url/hosts';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import type { Resource } from './ResourceSet';
 
 const MAX_TRACKER_COUNT = 100;
 const MAX_HOSTS_PER_TRACKER = 10;
-const MAX_NAMED_COMPANY_COUNT = 3;
 
 /** Groups third-party resources by company and purpose, the most used first. */
 export function summarizeTrackers(resources: Resource[], pageUrl: ParsedUrl): TrackerSummary[] {
@@ -63,9 +63,5 @@ export function createTrackerFindings(trackers: TrackerSummary[]): Finding[] {
 }
 
 function listCompanies(trackers: TrackerSummary[]): string {
-  const companies = [...new Set(trackers.map((tracker) => tracker.company))];
-  const names = companies.slice(0, MAX_NAMED_COMPANY_COUNT);
-  if (companies.length > names.length) names.push(formatCount(companies.length - names.length, 'other'));
-  const lastName = names.pop() ?? '';
-  return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
+  return formatNameList([...new Set(trackers.map((tracker) => tracker.company))]);
 }

@@ -3,13 +3,13 @@ import { Cookie, CookieJar } from 'tough-cookie';
 import type { Finding } from '../model/finding';
 import type { CookieSummary } from '../model/visitReport';
 import { formatCount } from '../text/formatCount';
+import { formatNameList } from '../text/formatNameList';
 import { truncateText } from '../text/truncateText';
 import type { ParsedUrl } from '../url/ParsedUrl';
 
 export const MAX_COOKIE_COUNT = 100;
 const MAX_COOKIE_LENGTH = 4096;
 const MAX_NAME_LENGTH = 60;
-const MAX_LISTED_NAME_COUNT = 3;
 const SAME_SITE_LABELS: Record<string, string> = { strict: 'Strict', lax: 'Lax', none: 'None' };
 
 /** The cookies of one scan, in memory only. Without them a cookie-gated site would redirect forever. */
@@ -83,15 +83,9 @@ export function createCookieFindings(cookies: CookieSummary[]): Finding[] {
       ruleId: `cookie-without-${flag.toLowerCase()}`,
       severity: 'low',
       title: `${formatCount(offenders.length, 'cookie')} without ${flag}`,
-      detail: `${listCookieNames(offenders)} ${risk}.`,
+      detail: `${formatNameList(offenders.map(({ name }) => `“${name}”`))} ${risk}.`,
       reason: 'This site doesn’t protect all of its cookies.',
     });
   }
   return findings;
-}
-
-function listCookieNames(cookies: CookieSummary[]): string {
-  const names = cookies.slice(0, MAX_LISTED_NAME_COUNT).map((cookie) => `“${cookie.name}”`);
-  const otherCount = cookies.length - names.length;
-  return otherCount > 0 ? `${names.join(', ')} and ${otherCount} more` : names.join(', ');
 }

@@ -29,6 +29,14 @@ test('a long link is shortened on both sides of its domain', () => {
   expect(joinSegments(LONG_LINK, Boolean)).toMatch(/^https:\/\/…(sub\.)+real\.example\/[path/]+…$/);
 });
 
+test('a shortened link keeps the deceptive text that it starts with', () => {
+  const link = `https://paypal.com.${'sub.'.repeat(30)}real.example/`;
+
+  expect(joinSegments(link, ({ isDeceptive }) => isDeceptive, { deceptiveTexts: ['paypal.com'] })).toBe(
+    'paypal.com',
+  );
+});
+
 test('an expanded link is whole', () => {
   expect(joinSegments(LONG_LINK, Boolean, { isExpanded: true })).toBe(LONG_LINK);
 });

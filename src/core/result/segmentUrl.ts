@@ -7,11 +7,17 @@ export interface UrlSegment {
   isDeceptive: boolean;
 }
 
-const MAX_PREFIX_LENGTH = 48;
-const MAX_REST_LENGTH = 56;
+const MAX_PREFIX_LENGTH = 32;
+const MAX_REST_LENGTH = 40;
 
-function shortenStart(text: string): string {
-  return text.length > MAX_PREFIX_LENGTH ? `…${text.slice(-MAX_PREFIX_LENGTH)}` : text;
+/** A deceptive text at the very start stays, as in `paypal.com…review.`, because that is where people look. */
+function shortenStart(text: string, deceptiveTexts: string[]): string {
+  if (text.length <= MAX_PREFIX_LENGTH) return text;
+  const start =
+    deceptiveTexts.find(
+      (deceptiveText) => text.startsWith(deceptiveText) && deceptiveText.length < MAX_PREFIX_LENGTH,
+    ) ?? '';
+  return `${start}…${text.slice(start.length - MAX_PREFIX_LENGTH)}`;
 }
 
 function shortenEnd(text: string): string {
@@ -27,7 +33,8 @@ export function isLongUrl(url: ParsedUrl): boolean {
 /** Splits a link where its emphasis changes. Shortening never touches the registrable domain. */
 export function segmentUrl(url: ParsedUrl, deceptiveTexts: string[], isExpanded: boolean): UrlSegment[] {
   const { scheme, userInfo, subdomain, domain, rest } = splitUrlForDisplay(url);
-  const prefix = scheme + (isExpanded ? userInfo + subdomain : shortenStart(userInfo + subdomain));
+  const prefix =
+    scheme + (isExpanded ? userInfo + subdomain : shortenStart(userInfo + subdomain, deceptiveTexts));
   const text = prefix + domain + (isExpanded ? rest : shortenEnd(rest));
 
   const domainRange = [prefix.length, prefix.length + domain.length] as const;

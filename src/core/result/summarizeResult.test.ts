@@ -39,6 +39,25 @@ test('a safe full scan says that the page was checked', () => {
   expect(summarizeResult(details, []).headline).toContain('or on the page');
 });
 
+test.each([
+  ['an error page', {}, [], 403, 'only an error page'],
+  ['a file', { scriptExecution: 'noPage' }, [], 200, 'leads to a file'],
+  [
+    'another app',
+    { finalUrl: null },
+    [{ ruleId: 'app-redirect', severity: 'low' }],
+    302,
+    'opens another app',
+  ],
+  ['a page with a medium finding', {}, [{ ...PAGE_FINDING, severity: 'medium' }], 200, PAGE_FINDING.reason],
+])('a safe full scan that ends at %s says so', (_name, report, findings, status, expectedText) => {
+  const scan = { kind: 'dynamic', report: { finalUrl: 'https://a.test/', ...report } };
+
+  const { headline } = summarizeResult(createDetails(scan, findings, [{ status }]), []);
+
+  expect(headline).toContain(expectedText);
+});
+
 test('a failed scan leads with its static warning', () => {
   const details = createDetails({ kind: 'dynamic', status: 'failed', verdict: 'unknown', score: 20 }, [
     IP_FINDING,
@@ -81,10 +100,10 @@ test('the destination is the end of the redirect chain', () => {
   expect(summarizeResult(createDetails({}, [], hops), []).destinationUrl).toBe('https://b.test/');
 });
 
-test('the shared text holds only defanged links', () => {
-  const hops = [{ url: 'https://a.test/', location: 'https://b.test/' }];
+test('the shared text holds the defanged link, and of its destination only the host', () => {
+  const hops = [{ url: 'https://a.test/', location: 'https://b.test/home?session=secret' }];
 
   const text = formatShareText(summarizeResult(createDetails({}, [], hops), []));
 
-  expect(text).toMatch(/Link: hxxps:\/\/a\[\.\]test\/\nLeads to: hxxps:\/\/b\[\.\]test\/$/);
+  expect(text).toMatch(/Link: hxxps:\/\/a\[\.\]test\/\nLeads to: b\[\.\]test$/);
 });

@@ -16,22 +16,33 @@ export interface ResultSummary {
   destinationUrl: string | undefined;
 }
 
-function describeSafeResult({ scan, findings }: ScanDetails): string {
-  if (scan.report?.finalUrl) return 'No warning signs were found in the address or on the page.';
-  if (findings.some(({ ruleId }) => ruleId === 'shortener') && scan.kind === 'static') {
-    return 'No warning signs were found, but this short link wasn’t visited. A full scan shows where it leads.';
+/** Says what was checked, because a Safe verdict covers no more than that. */
+function describeSafeResult({ scan, findings, hops }: ScanDetails, leadingFinding?: Finding): string {
+  if (leadingFinding?.severity === 'medium')
+    return `${leadingFinding.reason} No stronger warning signs were found.`;
+  const hasFinding = (ruleId: string): boolean => findings.some((finding) => finding.ruleId === ruleId);
+  const addressResult = 'No warning signs were found in the address.';
+  if (hasFinding('app-redirect')) return `${addressResult} It opens another app, which Pretap can’t check.`;
+  if (!scan.report?.finalUrl) {
+    return hasFinding('shortener') && scan.kind === 'static'
+      ? 'No warning signs were found, but this short link wasn’t visited. A full scan shows where it leads.'
+      : `${addressResult} The page wasn’t visited.`;
   }
-  return 'No warning signs were found in the address. The page wasn’t visited.';
+  if ((hops.at(-1)?.status ?? 0) >= 400) {
+    return `${addressResult} The site gave Pretap only an error page, so you may see something else.`;
+  }
+  if (scan.report.scriptExecution === 'noPage')
+    return `${addressResult} It leads to a file, which Pretap didn’t open.`;
+  return 'No warning signs were found in the address or on the page.';
 }
 
 function createHeadline(details: ScanDetails, verdict: Verdict, leadingFinding?: Finding): string {
   const reason = leadingFinding?.reason ?? '';
   if (verdict === 'malicious') return `Don’t open it. ${reason}`;
   if (verdict === 'suspicious') return `Be careful. ${reason}`;
-  if (verdict === 'safe') return describeSafeResult(details);
-  return details.scan.status === 'failed'
-    ? 'The scan didn’t finish, so Pretap can’t say. The address alone shows no warning signs.'
-    : 'Pretap is visiting the site so you don’t have to.';
+  if (verdict === 'safe') return describeSafeResult(details, leadingFinding);
+  if (details.scan.status !== 'failed') return 'Pretap is visiting the site so you don’t have to.';
+  return 'Pretap couldn’t check the page. Open it only if you trust the sender.';
 }
 
 function findDestinationUrl({ scan, findings, hops }: ScanDetails): string | undefined {

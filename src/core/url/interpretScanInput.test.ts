@@ -39,6 +39,9 @@ test.each([
   ['Link:https://a.test/1', ['https://a.test/1']],
   ['请访问example.com', ['https://example.com/']],
   ['https://a.test/1，谢谢', ['https://a.test/1']],
+  ['Your account is locked (see paypa1-login.example/verify).', ['https://paypa1-login.example/verify']],
+  ['For your refund go to hmrc-refund.zip', ['https://hmrc-refund.zip/']],
+  ['https//paypal-help.top', ['https://paypal-help.top/']],
 ])('reads %j as a message', (text, expectedHrefs) => {
   expect(interpretHrefs(text)).toEqual(expectedHrefs);
 });

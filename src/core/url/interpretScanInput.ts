@@ -31,6 +31,7 @@ const PATH_END_PATTERN = new RegExp(`${PATH_TERMINATOR}(?![\\w/-])`, 'u');
 const LEADING_PROSE_PATTERN = new RegExp(`^[^/]*?(?:${PATH_TERMINATOR}|[${UNSPACED_LETTERS}])\\w`, 'u');
 /** `a.com,b.com` or `https://a.test/1;https://b.test/2`, but not a link in another's query or path. */
 const LINK_SEPARATOR_PATTERN = /[,;，；、|]|[^=/]https?:\/\//i;
+const RESERVED_TLD_LINK_PATTERN = /^[\w.-]+\.(?:example|test)(?:\/|$)/;
 
 /** Reads `text` as an address bar would. Null if it is rather a message that holds `extractedUrls`. */
 function parseTypedLink(text: string, extractedUrls: ParsedUrl[]): ParsedUrl | null {
@@ -41,6 +42,14 @@ function parseTypedLink(text: string, extractedUrls: ParsedUrl[]): ParsedUrl | n
   if (url.isIp || hasScheme(text)) return url;
   const startsWithProse = extractedUrls.length > 0 && LEADING_PROSE_PATTERN.test(text);
   return !startsWithProse && /^\w[\w.-]*$/.test(url.hostname) ? url : null;
+}
+
+/** Extraction requires a real TLD, but a link that may be typed alone, such as `bad.test/x`, counts in a sentence too. */
+function findReservedTldLinks(text: string): ParsedUrl[] {
+  const words = text.split(/\s+/).map((word) => word.replace(/^[("'<]|[.,;:!?)"'>]{1,3}$/g, ''));
+  return parseWebLinks(
+    words.filter((word) => RESERVED_TLD_LINK_PATTERN.test(word)).map((word) => ({ kind: 'web', text: word })),
+  );
 }
 
 function explainMissingLink(links: LinkMatch[]): string {
@@ -67,5 +76,6 @@ export function interpretScanInput(input: string): ScanInputInterpretation {
   // Extraction knows better where a path ends inside quotes or brackets.
   if (unwrappedText !== text && typedUrl && typedUrl.hostname === urls[0]?.hostname) return { urls };
   if (typedUrl) return { urls: [typedUrl] };
-  return urls.length > 0 ? { urls } : { errorMessage: explainMissingLink(links) };
+  const messageUrls = urls.length > 0 ? urls : findReservedTldLinks(text);
+  return messageUrls.length > 0 ? { urls: messageUrls } : { errorMessage: explainMissingLink(links) };
 }

@@ -54,6 +54,37 @@ test('with several links, the one that the user picks is scanned', async () => {
   expect(await listScans(getDevice())).toMatchObject([{ normalizedUrl: 'https://second.test/b' }]);
 });
 
+test('a message with one scheme-less link is scanned, and the input is then ready for the next', async () => {
+  await renderApp(getDevice());
+  await scanFromHome('Your parcel is on hold.\nPay the fee at parcel-fee.top/track. Thanks');
+  await findResultScreen();
+
+  await press('Back');
+
+  expect(await listScans(getDevice())).toMatchObject([{ normalizedUrl: 'https://parcel-fee.top/track' }]);
+  expect(await screen.findByLabelText('Link or message')).toHaveDisplayValue('');
+});
+
+test('a message with several links stays in the input after one is scanned', async () => {
+  const message = 'See https://first.test/a or https://second.test/b';
+  await renderApp(getDevice());
+  await scanFromHome(message);
+  await press(/second\.test/);
+  await findResultScreen();
+
+  await press('Back');
+
+  expect(await screen.findByLabelText('Link or message')).toHaveDisplayValue(message);
+});
+
+test('the input shows every line of a short message', async () => {
+  await renderApp(getDevice());
+
+  await typeInto('Link or message', 'Hi Mum\nsee\na.top/x');
+
+  expect(screen.getByLabelText('Link or message')).toHaveProp('numberOfLines', 3);
+});
+
 test('Recent shows the last three history items', async () => {
   for (const host of ['a.test', 'b.test', 'c.test', 'd.test']) {
     await getDevice().services.scans.runStaticScan(normalizeUrl(host), { trigger: 'manual' });

@@ -16,7 +16,7 @@ export function HomeScreen(): ReactElement {
       hero={
         <View style={styles.hero}>
           <AppText variant="display" color="onSolid" maxFontSizeMultiplier={1.5}>
-            Not sure about a link?
+            Not sure about a&nbsp;link?
           </AppText>
           <AppText color="onSolid" maxFontSizeMultiplier={1.5}>
             Check it before you tap it.

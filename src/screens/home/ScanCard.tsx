@@ -19,6 +19,12 @@ import { useTextScan } from './useTextScan';
 const LINE_LENGTH = 26;
 const MAX_LINE_COUNT = 5;
 
+function estimateLineCount(text: string): number {
+  const paragraphs = text.split('\n', MAX_LINE_COUNT);
+  const lineCount = paragraphs.reduce((sum, { length }) => sum + (Math.ceil(length / LINE_LENGTH) || 1), 0);
+  return Math.min(lineCount, MAX_LINE_COUNT);
+}
+
 export function ScanCard(): ReactElement {
   const styles = useStyles();
   const systemActions = useSystemActions();
@@ -39,7 +45,7 @@ export function ScanCard(): ReactElement {
   }
 
   function submitText(kind: ScanKind): void {
-    const inputError = scanText(text, kind);
+    const inputError = scanText(text, kind, () => setText(''));
     setErrorMessage(inputError);
     if (inputError) systemActions.playHaptic('error');
     else Keyboard.dismiss();
@@ -59,7 +65,7 @@ export function ScanCard(): ReactElement {
         errorMessage={errorMessage}
         multiline
         maxFontSizeMultiplier={1.4}
-        numberOfLines={Math.min(Math.ceil(text.length / LINE_LENGTH) || 1, MAX_LINE_COUNT)}
+        numberOfLines={estimateLineCount(text)}
         inputMode="url"
         enterKeyHint="go"
         submitBehavior="blurAndSubmit"
@@ -89,7 +95,7 @@ export function ScanCard(): ReactElement {
             onPress={() => submitText('static')}
           />
           <AppText variant="label" color="secondaryText" isCentered>
-            Instant, offline
+            Checks the address
           </AppText>
         </View>
         <View style={styles.choice}>
@@ -101,7 +107,7 @@ export function ScanCard(): ReactElement {
             onPress={() => submitText('dynamic')}
           />
           <AppText variant="label" color="secondaryText" isCentered>
-            Visits it for you
+            Also visits the site
           </AppText>
         </View>
       </ButtonRow>

@@ -7,8 +7,11 @@ import { useStartScan } from '../../hooks/useScans';
 import { LinkPickerSheet } from './LinkPickerSheet';
 
 interface TextScan {
-  /** Scans the text's link and opens the result, or asks which link. Returns a message if it has none. */
-  scanText(text: string, kind: ScanKind): string | undefined;
+  /**
+   * Scans the text's link and opens the result, or asks which link. Returns a message if it has none.
+   * `onOnlyLinkScanned` is not called for a text with several links, of which the user may pick another.
+   */
+  scanText(text: string, kind: ScanKind, onOnlyLinkScanned?: () => void): string | undefined;
   /** The kind of the scan that is being stored. */
   pendingKind: ScanKind | undefined;
   /** The sheet that asks which link. Render it. */
@@ -20,19 +23,27 @@ export function useTextScan(trigger: ScanTrigger): TextScan {
   const [choice, setChoice] = useState<{ urls: ParsedUrl[]; kind: ScanKind } | null>(null);
 
   const scanUrl = useCallback(
-    (url: ParsedUrl, kind: ScanKind) => {
+    (url: ParsedUrl, kind: ScanKind, onScanned?: () => void) => {
       setChoice(null);
-      startScan({ url, kind, trigger }, { onSuccess: (scan) => router.push(`/scan/${scan.id}`) });
+      startScan(
+        { url, kind, trigger },
+        {
+          onSuccess: (scan) => {
+            router.push(`/scan/${scan.id}`);
+            onScanned?.();
+          },
+        },
+      );
     },
     [startScan, trigger],
   );
 
   const scanText = useCallback(
-    (text: string, kind: ScanKind) => {
+    (text: string, kind: ScanKind, onOnlyLinkScanned?: () => void) => {
       const interpretation = interpretScanInput(text);
       if ('errorMessage' in interpretation) return interpretation.errorMessage;
       const [firstUrl, ...otherUrls] = interpretation.urls;
-      if (firstUrl && otherUrls.length === 0) scanUrl(firstUrl, kind);
+      if (firstUrl && otherUrls.length === 0) scanUrl(firstUrl, kind, onOnlyLinkScanned);
       else setChoice({ urls: interpretation.urls, kind });
       return undefined;
     },

@@ -40,7 +40,8 @@ export function isSchemelessLink(candidate: SchemelessCandidate): boolean {
   const { host, hasPath, textBefore } = candidate;
   if (IPV4_PATTERN.test(host)) return isIpLink(candidate);
   if (!hasRealTld(host)) return false;
-  if (/^www\./i.test(host)) return true;
+  // The second pattern is a scheme that has lost its colon.
+  if (/^www\./i.test(host) || /https?\/\/$/i.test(textBefore)) return true;
 
   const names = host.split('.');
   const tld = names.pop() ?? '';
@@ -51,6 +52,6 @@ export function isSchemelessLink(candidate: SchemelessCandidate): boolean {
   const isCode = /[/\\]$/.test(textBefore) || candidate.textAfter.startsWith('()');
   if (isCode && !UNMISTAKABLE_TLD_PATTERN.test(tld)) return false;
   const isFileName = FILE_EXTENSION_TLDS.has(tld.toLowerCase()) && !/\.(?:com|gov|org|net)\.\w+$/i.test(host);
-  if (isFileName) return /\bvisit:? +$/i.test(textBefore);
+  if (isFileName) return /\b(?:visit|go to):? +$/i.test(textBefore);
   return !isJoinedSentence(names, tld, candidate) || isPopularDomain(host.toLowerCase());
 }

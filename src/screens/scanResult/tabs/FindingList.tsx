@@ -21,7 +21,7 @@ export function SeverityBadge({ severity }: { severity: Severity }): ReactElemen
 
 interface DetailRowProps {
   title: string;
-  badge: ReactNode;
+  badge?: ReactNode;
   description: string;
   leading?: ReactNode;
   children?: ReactNode;

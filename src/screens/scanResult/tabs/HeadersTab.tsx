@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/Card';
@@ -9,6 +10,7 @@ import type { Finding } from '../../../core/model/finding';
 import type { ScanDetails } from '../../../core/model/scan';
 import type { CookieSummary, HeaderCheck } from '../../../core/model/visitReport';
 import { formatCount } from '../../../core/text/formatCount';
+import { spacing } from '../../../theme';
 import { DetailRow, FindingList, SeverityBadge } from './FindingList';
 import { filterFindings } from './tabDefinitions';
 import { UnvisitedPlaceholder } from './TabPlaceholder';
@@ -93,11 +95,6 @@ function CookieRow({
 }: {
   cookie: CookieSummary;
 }): ReactElement {
-  const flags = [
-    isSecure ? 'Secure' : 'No Secure',
-    isHttpOnly ? 'HttpOnly' : 'No HttpOnly',
-    sameSite && `SameSite ${sameSite}`,
-  ];
   const isProtected = isSecure && isHttpOnly;
   return (
     <DetailRow
@@ -109,8 +106,21 @@ function CookieRow({
         />
       }
       title={name}
-      badge={null}
-      description={[host, ...flags].filter(Boolean).join(' · ')}
-    />
+      description={host}
+    >
+      <View style={styles.flags}>
+        <CookieFlag name="Secure" isSet={isSecure} />
+        <CookieFlag name="HttpOnly" isSet={isHttpOnly} />
+        {sameSite && <Badge label={`SameSite ${sameSite}`} tone="neutral" />}
+      </View>
+    </DetailRow>
   );
 }
+
+function CookieFlag({ name, isSet }: { name: string; isSet: boolean }): ReactElement {
+  return <Badge label={isSet ? name : `Not ${name}`} tone={isSet ? 'safe' : 'suspicious'} />;
+}
+
+const styles = StyleSheet.create({
+  flags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

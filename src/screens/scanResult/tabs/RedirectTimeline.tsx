@@ -4,10 +4,11 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { HostText } from '../../../components/HostText';
 import { isShortener } from '../../../core/data/shorteners';
-import type { RedirectHop } from '../../../core/model/scan';
+import type { RedirectHop, ScanDetails } from '../../../core/model/scan';
 import { escapeInvisibleCharacters, splitUrlForDisplay } from '../../../core/url/displayUrl';
 import { parseUrl } from '../../../core/url/parseUrl';
 import { createStyles, radius, spacing, useColors, type Tone } from '../../../theme';
+import { isWarningFinding } from './tabDefinitions';
 
 interface TimelineStep {
   href: string;
@@ -17,36 +18,33 @@ interface TimelineStep {
   note: string | null;
 }
 
-function describeHop({ url, status, location }: RedirectHop): string | null {
-  if (location === null) return status >= 400 ? 'final page, with an error' : 'final page';
-  if (url.startsWith('https:') && location.startsWith('http:')) return 'drops encryption';
+function describeHop({ url, status, location }: RedirectHop, pageTitle?: string | null): string | null {
+  if (location === null) {
+    const label = status >= 400 ? 'Final page, with an error' : 'Final page';
+    return pageTitle ? `${label}: “${pageTitle}”` : label;
+  }
+  if (url.startsWith('https:') && location.startsWith('http:')) return 'Drops encryption';
   const parsedUrl = parseUrl(url);
-  if (parsedUrl && isShortener(parsedUrl)) return 'link shortener';
-  return status < 300 ? 'the page forwards you' : null;
+  if (parsedUrl && isShortener(parsedUrl)) return 'Link shortener';
+  return status < 300 ? 'The page forwards you' : null;
 }
 
-function listSteps(hops: RedirectHop[], isRunning: boolean): TimelineStep[] {
+function listSteps({ scan, hops, findings }: ScanDetails): TimelineStep[] {
+  const flaggedUrls = findings.filter(isWarningFinding).map(({ evidence }) => evidence?.url);
   const steps = hops.map((hop): TimelineStep => ({
     href: hop.url,
     marker: String(hop.status),
-    tone: hop.status >= 400 ? 'suspicious' : 'primary',
-    note: describeHop(hop),
+    tone: hop.status >= 400 || flaggedUrls.includes(hop.url) ? 'suspicious' : 'primary',
+    note: describeHop(hop, scan.report?.pageTitle),
   }));
   const nextUrl = hops.at(-1)?.location;
-  if (nextUrl)
-    steps.push({ href: nextUrl, marker: '–', tone: 'neutral', note: isRunning ? 'loading…' : 'not loaded' });
-  return steps;
+  const note = scan.status === 'running' ? 'Loading…' : 'Not loaded';
+  return nextUrl ? [...steps, { href: nextUrl, marker: '–', tone: 'neutral', note }] : steps;
 }
 
-export function RedirectTimeline({
-  hops,
-  isRunning,
-}: {
-  hops: RedirectHop[];
-  isRunning: boolean;
-}): ReactElement {
+export function RedirectTimeline({ details }: { details: ScanDetails }): ReactElement {
   const styles = useStyles();
-  const steps = listSteps(hops, isRunning);
+  const steps = listSteps(details);
   return (
     <Card style={styles.card}>
       {steps.map((step, index) => (
@@ -82,7 +80,7 @@ function Step({
           {url ? splitUrlForDisplay(url).rest : escapeInvisibleCharacters(href)}
         </AppText>
         {note && (
-          <AppText variant="captionStrong" color={tone}>
+          <AppText variant="captionStrong" color="secondaryText" numberOfLines={2}>
             {note}
           </AppText>
         )}

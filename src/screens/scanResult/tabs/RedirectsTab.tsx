@@ -8,7 +8,8 @@ import { RedirectTimeline } from './RedirectTimeline';
 import { filterFindings } from './tabDefinitions';
 import { UnvisitedPlaceholder } from './TabPlaceholder';
 
-export function RedirectsTab({ details: { scan, hops, findings } }: { details: ScanDetails }): ReactElement {
+export function RedirectsTab({ details }: { details: ScanDetails }): ReactElement {
+  const { scan, hops, findings } = details;
   const redirectCount = hops.filter(({ location }) => location !== null).length;
   const restriction = scan.report?.restriction;
   return (
@@ -17,7 +18,7 @@ export function RedirectsTab({ details: { scan, hops, findings } }: { details: S
         <UnvisitedPlaceholder scan={scan} icon="git-branch" subject="where this link really leads" />
       ) : (
         <Section title={redirectCount === 0 ? 'No redirects' : formatCount(redirectCount, 'redirect')}>
-          <RedirectTimeline hops={hops} isRunning={scan.status === 'running'} />
+          <RedirectTimeline details={details} />
         </Section>
       )}
       <FindingList findings={filterFindings(findings, 'redirect')} />

@@ -9,7 +9,7 @@ import { HeadersTab } from './HeadersTab';
 import { IocHitsTab } from './IocHitsTab';
 import { RedirectsTab } from './RedirectsTab';
 import { StaticTab } from './StaticTab';
-import { getFindingTab, type TabName } from './tabDefinitions';
+import { getFindingTab, isWarningFinding, type TabName } from './tabDefinitions';
 import { TabStrip } from './TabStrip';
 import { TrackersTab } from './TrackersTab';
 
@@ -23,17 +23,16 @@ const TAB_PANELS: Record<TabName, ComponentType<{ details: ScanDetails }>> = {
 
 /** The tab that explains the verdict, or shows the visit. */
 function getDefaultTab({ verdict, leadingFinding, details }: ResultSummary): TabName {
-  if (isFlaggedVerdict(verdict) && leadingFinding) return getFindingTab(leadingFinding);
-  return details.scan.kind === 'dynamic' ? 'Redirects' : 'Static';
+  if (leadingFinding && (isFlaggedVerdict(verdict) || isWarningFinding(leadingFinding)))
+    return getFindingTab(leadingFinding);
+  return details.scan.status === 'running' || details.hops.length > 0 ? 'Redirects' : 'Static';
 }
 
 export function ResultTabs({ summary }: { summary: ResultSummary }): ReactElement {
   const [chosenTab, setChosenTab] = useState<TabName>();
   const activeTab = chosenTab ?? getDefaultTab(summary);
   const Panel = TAB_PANELS[activeTab];
-  const warningTabs = summary.details.findings
-    .filter(({ severity }) => severity === 'medium' || severity === 'high')
-    .map(getFindingTab);
+  const warningTabs = summary.details.findings.filter(isWarningFinding).map(getFindingTab);
   return (
     <>
       <TabStrip activeTab={activeTab} warningTabs={warningTabs} onSelect={setChosenTab} />

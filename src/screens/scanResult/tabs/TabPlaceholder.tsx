@@ -22,13 +22,7 @@ interface UnvisitedPlaceholderProps {
 /** For a tab that needs a visit to the page, when there has been none. */
 export function UnvisitedPlaceholder({ scan, icon, subject }: UnvisitedPlaceholderProps): ReactElement {
   if (scan.status === 'running') {
-    return (
-      <TabPlaceholder
-        icon="hourglass"
-        title="Still checking"
-        message={`In a moment this shows ${subject}.`}
-      />
-    );
+    return <TabPlaceholder icon="hourglass" title="Still checking" message={`You’ll soon see ${subject}.`} />;
   }
   if (scan.kind === 'static' || scan.status === 'queued') {
     return (
@@ -40,7 +34,7 @@ export function UnvisitedPlaceholder({ scan, icon, subject }: UnvisitedPlacehold
       icon={icon}
       tone="neutral"
       title="The page wasn’t reached"
-      message={`So this scan can’t show ${subject}.`}
+      message={`This scan can’t show ${subject}.`}
     />
   );
 }

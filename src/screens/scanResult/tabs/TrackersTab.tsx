@@ -3,7 +3,7 @@ import { Badge } from '../../../components/Badge';
 import { RowCard } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
-import type { ScanDetails } from '../../../core/model/scan';
+import type { Scan, ScanDetails } from '../../../core/model/scan';
 import type { ScriptExecution, TrackerSummary } from '../../../core/model/visitReport';
 import { formatCount } from '../../../core/text/formatCount';
 import { DetailRow, FindingList } from './FindingList';
@@ -20,6 +20,7 @@ const SCRIPT_NOTES: Record<ScriptExecution, string | null> = {
 export function TrackersTab({ details: { scan, findings } }: { details: ScanDetails }): ReactElement {
   const pageFindings = filterFindings(findings, 'page', 'script');
   const { report } = scan;
+  const trackers = report?.trackers ?? [];
   const scriptNote = report?.finalUrl && SCRIPT_NOTES[report.scriptExecution];
   return (
     <>
@@ -33,30 +34,33 @@ export function TrackersTab({ details: { scan, findings } }: { details: ScanDeta
         <Notice tone="neutral" message="This page is very large, so only its start was read." />
       )}
       <FindingList findings={filterFindings(findings, 'tracker', 'ad')} />
-      {report?.finalUrl ? (
-        <TrackerGroups trackers={report.trackers} />
-      ) : (
-        <UnvisitedPlaceholder
-          scan={scan}
-          icon="eye"
-          subject="what the page asks for and who tracks you there"
-        />
-      )}
+      <TrackerGroups trackers={trackers} />
+      {trackers.length === 0 && pageFindings.length === 0 && <EmptyTrackers scan={scan} />}
     </>
   );
 }
 
-function TrackerGroups({ trackers }: { trackers: TrackerSummary[] }): ReactElement {
-  if (trackers.length === 0) {
+function EmptyTrackers({ scan }: { scan: Scan }): ReactElement {
+  if (!scan.report?.finalUrl) {
     return (
-      <TabPlaceholder
-        icon="eye-off"
-        tone="safe"
-        title="No trackers found"
-        message="The page loads nothing from known tracking or advertising companies."
+      <UnvisitedPlaceholder
+        scan={scan}
+        icon="eye"
+        subject="what the page asks for and who tracks you there"
       />
     );
   }
+  return (
+    <TabPlaceholder
+      icon="eye-off"
+      tone="safe"
+      title="No trackers found"
+      message="The page loads nothing from known tracking or advertising companies."
+    />
+  );
+}
+
+function TrackerGroups({ trackers }: { trackers: TrackerSummary[] }): ReactElement {
   const purposes = [...new Set(trackers.map(({ purpose }) => purpose))];
   return (
     <>
@@ -69,7 +73,7 @@ function TrackerGroups({ trackers }: { trackers: TrackerSummary[] }): ReactEleme
                 <DetailRow
                   key={company}
                   title={company}
-                  badge={<Badge label={formatCount(resourceCount, 'item')} tone="neutral" />}
+                  badge={<Badge label={formatCount(resourceCount, 'request')} tone="neutral" />}
                   description={hosts.join(', ')}
                 />
               ))}

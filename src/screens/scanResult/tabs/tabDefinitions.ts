@@ -22,3 +22,7 @@ export function getFindingTab(finding: Finding): TabName {
 export function filterFindings(findings: Finding[], ...categories: FindingCategory[]): Finding[] {
   return findings.filter(({ category }) => categories.includes(category));
 }
+
+export function isWarningFinding({ severity }: Finding): boolean {
+  return severity === 'medium' || severity === 'high';
+}
