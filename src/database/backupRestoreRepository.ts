@@ -35,8 +35,8 @@ async function insertRows<Table extends SQLiteTable>(
   const names = Object.keys(getTableColumns(table));
   await executor.executeStatement(
     `INSERT INTO ${getTableName(table)} (${names.map((name) => `"${name}"`).join(', ')})
-     SELECT ${names.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     SELECT ${names.map((_name, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows.map((row) => names.map((name) => row[name])))],
   );
 }
 
@@ -54,10 +54,9 @@ export async function insertMissingScans(session: Session, exportedScans: Export
     exportedScans.map(({ id }) => id),
   );
   const newScans = exportedScans.filter(({ id }) => !storedIds.has(id));
-  const scanRows = newScans.map(({ findings: _findings, hops: _hops, ...scan }) => scan);
   const findingRows = newScans.flatMap((scan) => scan.findings.map((row) => ({ ...row, scanId: scan.id })));
   const hopRows = newScans.flatMap((scan) => scan.hops.map((row) => ({ ...row, scanId: scan.id })));
-  await insertRows(session, scans, scanRows);
+  await insertRows(session, scans, newScans);
   await insertRows(session, findings, assignRowIds(session, findingRows));
   await insertRows(session, redirectHops, assignRowIds(session, hopRows));
 }

@@ -80,6 +80,13 @@ test('progress', async ({ page, openApp, capture }) => {
   await holdStep('restore');
   await press(page, 'Add to this phone');
   await capture('restore-progress');
+  await press(page, 'Back');
+  await capture('restore-stop');
+  await press(page, 'Stop');
+  await holdStep('previewRestore');
+  await press(page, /^Restore/);
+  await chooseExport(page, '{}');
+  await capture('restore-reading');
 });
 
 for (const [pageName, lastText] of [

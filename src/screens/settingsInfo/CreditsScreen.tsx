@@ -31,7 +31,7 @@ function CreditRow({ name, purpose, author, license }: Credit): ReactElement {
         <AppText variant="bodyStrong" style={styles.name}>
           {name}
         </AppText>
-        <Badge label={license} tone="neutral" />
+        {license && <Badge label={license} tone="neutral" />}
       </View>
       <AppText variant="caption">{purpose}</AppText>
       <AppText variant="caption" color="secondaryText">

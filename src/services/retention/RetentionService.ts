@@ -9,6 +9,7 @@ import { getRetentionCutoff } from './getRetentionCutoff';
 
 /** A scan waits for at most one batch before each of its queries. */
 const BATCH_SIZE = 250;
+const MAX_STARTUP_BATCH_COUNT = 4;
 
 /** Deletes history, scans and the shield's counts once they are older than the setting. IOC lists stay. */
 export class RetentionService {
@@ -22,20 +23,28 @@ export class RetentionService {
     return this.context.database.read((session) => countExpiredEvents(session, cutoff));
   }
 
-  /** For app start. Never rejects, so that a full disk cannot keep the app closed; the next purge continues. */
-  async purgeExpired(): Promise<void> {
-    await this.deleteExpired().catch(() => undefined);
+  /**
+   * For app start. A large backlog continues in the background, so that it does not hold the splash screen.
+   * Never rejects, so that a full disk cannot keep the app closed; the next purge continues.
+   */
+  purgeExpired(): Promise<void> {
+    return new Promise((resolve) => {
+      const onBatch = (batchCount: number): void => {
+        if (batchCount === MAX_STARTUP_BATCH_COUNT) resolve();
+      };
+      this.deleteExpired(onBatch).then(resolve, () => resolve());
+    });
   }
 
-  /** For the shield's task, which runs for every notification: at most one complete purge a day. */
+  /** For the shield's task, which runs for every notification: at most one complete purge a day. Never rejects. */
   async purgeExpiredIfDue(): Promise<void> {
     // The absolute value also covers a clock that was set back.
-    if (Math.abs(this.context.clock.now() - this.lastPurgeTime) >= millisecondsInDay)
-      await this.purgeExpired();
+    const isDue = Math.abs(this.context.clock.now() - this.lastPurgeTime) >= millisecondsInDay;
+    if (isDue) await this.deleteExpired().catch(() => undefined);
   }
 
   /** Rejects if a batch cannot be written. */
-  async deleteExpired(): Promise<void> {
+  async deleteExpired(onBatch?: (batchCount: number) => void): Promise<void> {
     const { database, clock } = this.context;
     const now = clock.now();
     // Each batch reads the setting, so that raising it stops a purge in progress.
@@ -47,6 +56,7 @@ export class RetentionService {
     let batchCount = 0;
     while (await database.write(deleteBatch, { shouldNotify: false })) {
       batchCount += 1;
+      onBatch?.(batchCount);
       await yieldToEventLoop();
     }
     await database.write(async (session) => deleteExpiredShieldData(session, await getCutoff(session)), {
