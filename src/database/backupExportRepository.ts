@@ -1,5 +1,5 @@
 import { getTableColumns, type Column } from 'drizzle-orm';
-import type { ExportedScan, ExportSection } from '../core/backup/exportFormat';
+import type { ExportedScan, ExportSection } from '../core/backup/backupFormat';
 import { interruptUnfinishedScan, isUnfinishedStatus } from '../core/backup/interruptUnfinishedScan';
 import type { ScanStatus } from '../core/model/scan';
 import type { Session } from './Database';
@@ -46,7 +46,14 @@ const SCAN_FIELDS_SQL = `${buildFieldsSql(getTableColumns(scans))},
     SELECT json_group_array(json_object(${buildFieldsSql(getTableColumns(redirectHops), 'id', 'scanId')}) ORDER BY "index")
     FROM redirect_hops WHERE scanId = scans.id))`;
 
-const SECTION_QUERIES: Record<ExportSection, { tableName: string; fieldsSql: string; pageSize: number }> = {
+interface SectionQuery {
+  tableName: string;
+  fieldsSql: string;
+  conditionSql?: string;
+  pageSize: number;
+}
+
+const SECTION_QUERIES: Record<ExportSection, SectionQuery> = {
   feeds: {
     tableName: 'feed_sources',
     fieldsSql: buildFieldsSql(getTableColumns(feedSources), 'etag', 'etagUrl', 'refreshId'),
@@ -66,13 +73,15 @@ const SECTION_QUERIES: Record<ExportSection, { tableName: string; fieldsSql: str
   history: {
     tableName: 'history_events',
     fieldsSql: buildFieldsSql(getTableColumns(historyEvents)),
+    // Undo can bring back an `open_anyway` event after its scan is gone, and a restore would refuse it.
+    conditionSql: `(kind != 'open_anyway' OR refId IN (SELECT id FROM scans))`,
     pageSize: 1000,
   },
 };
 
 function buildSourceSql({ section, generationId }: Pick<RowRange, 'section' | 'generationId'>): string {
-  const condition = generationId === null ? 'TRUE' : `generationId = ${generationId}`;
-  return `FROM ${SECTION_QUERIES[section].tableName} WHERE ${condition}`;
+  const { tableName, conditionSql = 'TRUE' } = SECTION_QUERIES[section];
+  return `FROM ${tableName} WHERE ${generationId === null ? conditionSql : `generationId = ${generationId}`}`;
 }
 
 async function getRowRange(

@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { ExportedScan } from '../core/backup/exportFormat';
+import type { ExportedScan } from '../core/backup/backupFormat';
 import type { HistoryEvent } from '../core/model/history';
 import type { Session } from './Database';
 import { historyEvents } from './schema/history';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { ExportFile } from '../../src/core/backup/exportFormat';
+import type { ExportFile } from '../../src/core/backup/backupFormat';
 import type { Scan } from '../../src/core/model/scan';
 import { normalizeUrl } from '../../src/core/url/normalizeUrl';
 import type { ParsedUrl } from '../../src/core/url/ParsedUrl';

@@ -5,7 +5,7 @@ import {
   EXPORT_FORMAT_VERSION,
   type ExportedScan,
   type ExportFile,
-} from '../../src/core/backup/exportFormat';
+} from '../../src/core/backup/backupFormat';
 
 interface ExportSize {
   scanCount?: number;

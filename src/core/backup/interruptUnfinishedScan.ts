@@ -1,5 +1,5 @@
 import type { ScanStatus } from '../model/scan';
-import type { ExportedScan } from './exportFormat';
+import type { ExportedScan } from './backupFormat';
 
 export function isUnfinishedStatus(status: ScanStatus): boolean {
   return status === 'queued' || status === 'running';

@@ -9,7 +9,7 @@ import {
   ExportFileError,
   type ExportFile,
   type ExportSection,
-} from './exportFormat';
+} from './backupFormat';
 import { entrySchema, eventSchema, feedSchema, listSchema, scanSchema, timeSchema } from './recordSchemas';
 
 export interface ProgressOptions {

@@ -35,7 +35,7 @@ import type {
   ExportedFinding,
   ExportedList,
   ExportedScan,
-} from './exportFormat';
+} from './backupFormat';
 import { interruptUnfinishedScan } from './interruptUnfinishedScan';
 
 /** One schema for every field of `Model`, optional ones too, so that tsc reports a field added to the model. */

@@ -11,7 +11,7 @@ export function useSaveLimit(limitName: LimitName): UseMutationResult<void, Erro
   return useMutation({
     async mutationFn(value) {
       await settings.updateSettings({ [limitName]: value });
-      if (limitName === 'retentionDays') await retention.deleteExpired();
+      if (limitName === 'retentionDays') await retention.purgeExpired();
     },
     meta: { showsErrorInline: true },
   });

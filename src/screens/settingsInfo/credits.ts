@@ -47,8 +47,7 @@ export const CREDIT_GROUPS: { title: string; footnote?: string; credits: Credit[
   },
   {
     title: 'Training data',
-    footnote:
-      'Pretap learned what scam addresses look like from these public collections. None of their links is in the app.',
+    footnote: 'Pretap learned what scam addresses look like from these public collections.',
     credits: [
       { name: 'phishurl-list', purpose: 'Scam links', author: 'JPCERT/CC', license: null },
       { name: 'PhishTank', purpose: 'Scam links', author: 'PhishTank’s community', license: null },

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { EXPORT_FORMAT_NAME, ExportFileError, MAX_EXPORT_BYTE_COUNT } from '../../core/backup/exportFormat';
+import { EXPORT_FORMAT_NAME, ExportFileError, MAX_EXPORT_BYTE_COUNT } from '../../core/backup/backupFormat';
 import { parseExportFile, type ProgressOptions } from '../../core/backup/parseExportFile';
 import { formatByteCount } from '../../core/text/formatIocCounts';
 import { deleteAllRows } from '../../database/backupRestoreRepository';

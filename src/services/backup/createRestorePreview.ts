@@ -1,4 +1,4 @@
-import type { ExportFile } from '../../core/backup/exportFormat';
+import type { ExportFile } from '../../core/backup/backupFormat';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
 import { SETTING_RANGES } from '../../core/model/settings';
 import { findStoredIds } from '../../database/backupRestoreRepository';

@@ -130,6 +130,16 @@ test('a feed refreshed during an export is exported as its new download', async 
   ]);
 });
 
+test('an event whose scan is gone does not make the export unrestorable', async () => {
+  const scan = await scanAtAge(device, 'gone.example', 0);
+  await device.services.history.clearHistory();
+  await device.services.scans.openLink(scan);
+
+  await restoreData(newDevice, await exportData(device));
+
+  expect((await exportData(newDevice)).history).toEqual([]);
+});
+
 test('the size limit counts UTF-8 bytes', async () => {
   await device.services.iocLists.createList('é€🙂');
   await exportData(device);

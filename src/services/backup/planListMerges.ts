@@ -1,5 +1,5 @@
 import { TimeSlicer } from '../../core/async/TimeSlicer';
-import type { ExportedFeed, ExportedList, ExportFile } from '../../core/backup/exportFormat';
+import type { ExportedFeed, ExportedList, ExportFile } from '../../core/backup/backupFormat';
 import { getMatchKey } from '../../core/ioc/matching/matchKeys';
 import type { IocList } from '../../core/model/iocList';
 import type { Database } from '../../database/Database';

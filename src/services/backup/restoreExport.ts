@@ -1,4 +1,4 @@
-import type { ExportFile } from '../../core/backup/exportFormat';
+import type { ExportFile } from '../../core/backup/backupFormat';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
 import {
   deferForeignKeys,

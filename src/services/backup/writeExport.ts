@@ -1,4 +1,4 @@
-import { EXPORT_FORMAT_NAME, EXPORT_FORMAT_VERSION } from '../../core/backup/exportFormat';
+import { EXPORT_FORMAT_NAME, EXPORT_FORMAT_VERSION } from '../../core/backup/backupFormat';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
 import { ParseSlicer } from '../../core/ioc/file/ParseSlicer';
 import { formatByteCount } from '../../core/text/formatIocCounts';

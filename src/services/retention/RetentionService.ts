@@ -9,7 +9,7 @@ import { getRetentionCutoff } from './getRetentionCutoff';
 
 /** A scan waits for at most one batch before each of its queries. */
 const BATCH_SIZE = 250;
-const MAX_STARTUP_BATCH_COUNT = 4;
+const MAX_AWAITED_BATCH_COUNT = 4;
 
 /** Deletes history, scans and the shield's counts once they are older than the setting. IOC lists stay. */
 export class RetentionService {
@@ -24,13 +24,13 @@ export class RetentionService {
   }
 
   /**
-   * For app start. A large backlog continues in the background, so that it does not hold the splash screen.
+   * For app start and a changed setting. A large backlog continues in the background, so no screen waits for it.
    * Never rejects, so that a full disk cannot keep the app closed; the next purge continues.
    */
   purgeExpired(): Promise<void> {
     return new Promise((resolve) => {
       const onBatch = (batchCount: number): void => {
-        if (batchCount === MAX_STARTUP_BATCH_COUNT) resolve();
+        if (batchCount === MAX_AWAITED_BATCH_COUNT) resolve();
       };
       this.deleteExpired(onBatch).then(resolve, () => resolve());
     });
