@@ -3,9 +3,12 @@ import { createElement, type ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { getNotificationListenerModule, SHIELD_TASK_NAME } from './modules/notification-listener';
 import { createDeviceDependencies } from './src/platform/device/createDeviceDependencies';
+import { polyfillTypedArrayFrom } from './src/platform/device/polyfillTypedArrayFrom';
 import { requestTasksInBackground } from './src/platform/device/requestTasksInBackground';
 import { createServices } from './src/services/createServices';
 import { waitForNetworkOperations } from './src/services/startup/waitForNetworkOperations';
+
+polyfillTypedArrayFrom();
 
 const services = createServices(createDeviceDependencies());
 
