@@ -89,5 +89,6 @@ const useStyles = createStyles((colors) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  // With `flexShrink`, Yoga would ignore the basis of this only flexible child, and the badge would never wrap.
+  texts: { flexGrow: 1, flexBasis: 160, maxWidth: '100%' },
 }));
