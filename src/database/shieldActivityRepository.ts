@@ -1,6 +1,5 @@
-import { and, desc, eq, gte, lt, max, sql } from 'drizzle-orm';
+import { desc, eq, gte, lte, max } from 'drizzle-orm';
 import type { HistoryEvent } from '../core/model/history';
-import type { Verdict } from '../core/model/scan';
 import type { DailyAppCounts, SeenLink } from '../core/model/shield';
 import type { Session } from './Database';
 import { historyEvents } from './schema/history';
@@ -13,47 +12,46 @@ export interface StoredWarning extends Pick<HistoryEvent, 'verdict' | 'at'> {
   sourceApp: string | null;
 }
 
-/** Oldest first. */
 export function listSeenLinks({ orm }: Session): Promise<SeenLink[]> {
-  return orm.select().from(shieldSeenLinks).orderBy(shieldSeenLinks.seenAt);
+  return orm.select().from(shieldSeenLinks);
 }
 
-export async function saveSeenLink({ orm }: Session, seenLink: SeenLink): Promise<void> {
-  await orm
-    .insert(shieldSeenLinks)
-    .values(seenLink)
-    .onConflictDoUpdate({ target: shieldSeenLinks.hash, set: seenLink });
+export async function replaceSeenLinks({ executor }: Session, seenLinks: SeenLink[]): Promise<void> {
+  await executor.executeScript('DELETE FROM shield_seen_links');
+  await executor.executeStatement(
+    `INSERT INTO shield_seen_links (hash, verdict, seenAt)
+     SELECT value ->> 'hash', value ->> 'verdict', value ->> 'seenAt' FROM json_each(?)`,
+    [JSON.stringify(seenLinks)],
+  );
 }
 
-export async function deleteSeenLink({ orm }: Session, hash: string): Promise<void> {
-  await orm.delete(shieldSeenLinks).where(eq(shieldSeenLinks.hash, hash));
-}
-
-export async function deleteSeenLinksBefore({ orm }: Session, cutoff: number): Promise<void> {
-  await orm.delete(shieldSeenLinks).where(lt(shieldSeenLinks.seenAt, cutoff));
-}
-
-/** Adds `counts` to the row of its day and app. */
-export async function addDailyCounts({ orm }: Session, counts: DailyAppCounts): Promise<void> {
-  await orm
-    .insert(shieldDailyCounts)
-    .values(counts)
-    .onConflictDoUpdate({
-      target: [shieldDailyCounts.day, shieldDailyCounts.sourceApp],
-      set: {
-        checkedCount: sql`${shieldDailyCounts.checkedCount} + ${counts.checkedCount}`,
-        warningCount: sql`${shieldDailyCounts.warningCount} + ${counts.warningCount}`,
-        lastCheckedAt: counts.lastCheckedAt,
-      },
-    });
+/** Adds each of `counts` to the row of its day and app. */
+export async function addDailyCounts({ executor }: Session, counts: DailyAppCounts[]): Promise<void> {
+  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  await executor.executeStatement(
+    `INSERT INTO shield_daily_counts (day, sourceApp, checkedCount, warningCount, lastCheckedAt)
+     SELECT value ->> 'day', value ->> 'sourceApp', value ->> 'checkedCount', value ->> 'warningCount',
+       value ->> 'lastCheckedAt'
+     FROM json_each(?) WHERE TRUE
+     ON CONFLICT (day, sourceApp) DO UPDATE SET
+       checkedCount = checkedCount + excluded.checkedCount,
+       warningCount = warningCount + excluded.warningCount,
+       lastCheckedAt = excluded.lastCheckedAt`,
+    [JSON.stringify(counts)],
+  );
 }
 
 export function listDailyCounts({ orm }: Session, firstDay: string): Promise<DailyAppCounts[]> {
   return orm.select().from(shieldDailyCounts).where(gte(shieldDailyCounts.day, firstDay));
 }
 
-export async function getLastCheckTime({ orm }: Session): Promise<number | null> {
-  const [row] = await orm.select({ time: max(shieldDailyCounts.lastCheckedAt) }).from(shieldDailyCounts);
+/** Ignores times after `now`, which a clock that was set back leaves behind. */
+export async function getLastCheckTime({ orm }: Session, now: number): Promise<number | null> {
+  const { lastCheckedAt } = shieldDailyCounts;
+  const [row] = await orm
+    .select({ time: max(lastCheckedAt) })
+    .from(shieldDailyCounts)
+    .where(lte(lastCheckedAt, now));
   return row?.time ?? null;
 }
 
@@ -72,13 +70,4 @@ export function listRecentWarnings({ orm }: Session, limit: number): Promise<Sto
     .where(eq(historyEvents.kind, 'shield_alert'))
     .orderBy(desc(historyEvents.at))
     .limit(limit);
-}
-
-/** The verdict that the alert for `scanId` last announced. Null if its history event was deleted. */
-export async function getWarningVerdict({ orm }: Session, scanId: string): Promise<Verdict | null> {
-  const [event] = await orm
-    .select({ verdict: historyEvents.verdict })
-    .from(historyEvents)
-    .where(and(eq(historyEvents.refId, scanId), eq(historyEvents.kind, 'shield_alert')));
-  return event?.verdict ?? null;
 }

@@ -50,8 +50,13 @@ export async function deleteJob({ orm }: Session, jobId: string): Promise<void> 
   await orm.delete(shieldJobs).where(eq(shieldJobs.id, jobId));
 }
 
-export async function deleteJobs({ orm }: Session, kind: ShieldJobKind): Promise<void> {
-  await orm.delete(shieldJobs).where(eq(shieldJobs.kind, kind));
+/** Returns how many were deleted. */
+export async function deleteJobs({ orm }: Session, kinds: ShieldJobKind[]): Promise<number> {
+  const deletedRows = await orm
+    .delete(shieldJobs)
+    .where(inArray(shieldJobs.kind, kinds))
+    .returning({ id: shieldJobs.id });
+  return deletedRows.length;
 }
 
 /** Applies `changes` to the dynamic scans that wait for their first follow-up attempt. */

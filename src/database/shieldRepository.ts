@@ -6,14 +6,7 @@ import {
   type TrustedHost,
 } from '../core/model/shield';
 import type { Session } from './Database';
-import {
-  shieldConfig,
-  shieldDailyCounts,
-  shieldJobs,
-  shieldSeenLinks,
-  shieldStatus,
-  trustedHosts,
-} from './schema/shield';
+import { shieldConfig, shieldDailyCounts, shieldJobs, shieldStatus, trustedHosts } from './schema/shield';
 
 const SINGLE_ROW_ID = 1;
 
@@ -24,7 +17,6 @@ export async function getShieldConfig({ orm }: Session): Promise<ShieldConfig> {
   return config;
 }
 
-/** Outside the shield's services, call `ShieldService.reloadConfig` after the transaction. */
 export async function updateShieldConfig({ orm }: Session, changes: Partial<ShieldConfig>): Promise<void> {
   await orm
     .insert(shieldConfig)
@@ -51,6 +43,12 @@ export function listTrustedHosts({ orm }: Session): Promise<TrustedHost[]> {
   return orm.select().from(trustedHosts).orderBy(desc(trustedHosts.createdAt));
 }
 
+/** Plain SQL, because it runs for every flagged link. */
+export async function isHostTrusted({ executor }: Session, host: string): Promise<boolean> {
+  const rows = await executor.executeStatement('SELECT 1 FROM trusted_hosts WHERE host = ?', [host]);
+  return rows.length > 0;
+}
+
 /** Does nothing if the host is already trusted. */
 export async function insertTrustedHost({ orm }: Session, trustedHost: TrustedHost): Promise<void> {
   await orm.insert(trustedHosts).values(trustedHost).onConflictDoNothing();
@@ -60,15 +58,8 @@ export async function deleteTrustedHost({ orm }: Session, host: string): Promise
   await orm.delete(trustedHosts).where(eq(trustedHosts.host, host));
 }
 
-/** Deletes the counts, hashes and waiting short links from before `cutoff`. Follow-ups go with their scans. */
+/** Deletes the counts and waiting short links from before `cutoff`. Follow-ups go with their scans. */
 export async function deleteExpiredShieldData({ orm }: Session, cutoff: number): Promise<void> {
   await orm.delete(shieldDailyCounts).where(lt(shieldDailyCounts.lastCheckedAt, cutoff));
-  await orm.delete(shieldSeenLinks).where(lt(shieldSeenLinks.seenAt, cutoff));
   await orm.delete(shieldJobs).where(and(eq(shieldJobs.kind, 'shortLink'), lt(shieldJobs.dueAt, cutoff)));
-}
-
-/** Call `ShieldService.reloadConfig` after the transaction. */
-export async function deleteAllShieldData({ orm }: Session): Promise<void> {
-  const tables = [shieldConfig, shieldStatus, trustedHosts, shieldSeenLinks, shieldDailyCounts, shieldJobs];
-  for (const table of tables) await orm.delete(table);
 }

@@ -38,7 +38,7 @@ export interface IncidentCounts {
 
 export const NO_INCIDENTS: IncidentCounts = { droppedCount: 0, failedCount: 0, unsavedCount: 0 };
 
-/** The shield's bookkeeping on this phone. Unlike `ShieldConfig`, it is not exported. */
+/** What the shield records itself. `ShieldConfig` is what the user sets. */
 export interface ShieldStatus extends IncidentCounts {
   accessState: AccessState;
   /** The outage that a status alert has announced, until the shield works again. */

@@ -49,6 +49,16 @@ export const OUTAGE_ALERT_TEXTS: Record<ShieldOutage, AlertText> = {
   },
 };
 
+export const RECOVERY_ALERT_TEXT: AlertText = {
+  title: 'Pretap’s shield is working again',
+  body: 'Links that arrived while it was stopped may not have been checked.',
+};
+
+export const START_FAILURE_ALERT_TEXT: AlertText = {
+  title: 'Pretap’s shield isn’t working',
+  body: 'Pretap can’t open its data, so links aren’t being checked. Tap to fix it.',
+};
+
 export const TEST_ALERT_TEXT: AlertText = {
   title: 'Test warning from Pretap',
   body: 'This is how you’ll hear about a risky link. Nothing is wrong.',

@@ -9,7 +9,7 @@ export type FollowUpState =
   | { status: 'done'; explanation: string | null }
   | { status: 'notVisited' | 'failed'; explanation: string };
 
-export interface FollowUpFacts {
+interface FollowUpConditions {
   scan: Scan;
   hopCount: number;
   hasJob: boolean;
@@ -21,7 +21,7 @@ export function deriveFollowUpState({
   hopCount,
   hasJob,
   unmetRequirement,
-}: FollowUpFacts): FollowUpState {
+}: FollowUpConditions): FollowUpState {
   if (scan.status === 'running') return { status: 'running' };
   if (scan.status === 'done') {
     const explanation = scan.report?.restriction?.explanation ?? null;
@@ -33,7 +33,7 @@ export function deriveFollowUpState({
     if (unmetRequirement) return { status: 'waiting', requirement: unmetRequirement };
     return { status: scan.status === 'queued' ? 'queued' : 'retrying' };
   }
-  const wasAttempted = scan.status === 'failed' && scan.errorCode !== 'cancelled';
+  const wasAttempted = scan.status === 'failed' && (scan.errorCode !== 'cancelled' || hopCount > 0);
   return {
     status: wasAttempted ? 'failed' : 'notVisited',
     explanation: scan.error ?? 'The follow-up is no longer planned.',

@@ -22,7 +22,7 @@ export function createExpandedLinkFinding(shortLink: ParsedUrl): Finding {
     ruleId: EXPANDED_LINK_RULE_ID,
     severity: 'info',
     title: 'Hidden behind a short link',
-    detail: `The notification showed ${shortLink.hostname}${shortLink.pathname}, which leads to this address.`,
+    detail: `The message showed ${shortLink.hostname}${shortLink.pathname}, which leads to this address.`,
     reason: 'This link is hidden behind a short link.',
   };
 }

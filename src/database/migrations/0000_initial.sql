@@ -153,7 +153,6 @@ CREATE TABLE `shield_seen_links` (
 	`seenAt` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `shield_seen_links_seen_at` ON `shield_seen_links` (`seenAt`);--> statement-breakpoint
 CREATE TABLE `shield_status` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`accessState` text NOT NULL,

@@ -30,15 +30,11 @@ export const trustedHosts = sqliteTable('trusted_hosts', {
   createdAt: integer().notNull(),
 });
 
-export const shieldSeenLinks = sqliteTable(
-  'shield_seen_links',
-  {
-    hash: text().primaryKey(),
-    verdict: text({ enum: VERDICTS }).notNull(),
-    seenAt: integer().notNull(),
-  },
-  (table) => [index('shield_seen_links_seen_at').on(table.seenAt)],
-);
+export const shieldSeenLinks = sqliteTable('shield_seen_links', {
+  hash: text().primaryKey(),
+  verdict: text({ enum: VERDICTS }).notNull(),
+  seenAt: integer().notNull(),
+});
 
 export const shieldDailyCounts = sqliteTable(
   'shield_daily_counts',

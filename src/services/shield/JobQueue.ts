@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { ScanErrorCode } from '../../core/model/scan';
 import { SHIELD_JOB_KINDS, type ShieldJob, type ShieldJobKind } from '../../core/model/shield';
 import type { NetworkRequirement } from '../../core/shield/followUpState';
-import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from '../../core/shield/retryPolicy';
+import { getRetryDelayMs, MAX_ATTEMPT_COUNT, MAX_RETRY_DELAY_MS } from '../../core/shield/retryPolicy';
 import {
   deleteJob,
   deleteJobs,
@@ -53,7 +53,7 @@ export class JobQueue {
 
   /** Starts the jobs that can run now, and arranges to be woken for the rest. Never rejects. */
   dispatchJobs(): Promise<void> {
-    return this.dispatchMutex.runExclusive(() => this.startDueJobs()).catch(() => this.pause());
+    return this.dispatchMutex.runExclusive(() => this.startDueJobs()).catch(() => this.pauseQueue());
   }
 
   /** Resolves when no job is running and none can start. */
@@ -66,21 +66,27 @@ export class JobQueue {
     this.wakeTimer.flushRequest();
   }
 
-  /** Deletes the jobs of `kind`, and aborts those that are running. */
-  cancelJobs(kind: ShieldJobKind): Promise<void> {
-    return this.dispatchMutex.runExclusive(async () => {
-      for (const { abortController } of this.listRunningJobs(kind)) abortController.abort();
-      await this.context.database.write(async (session) => {
-        if (kind === 'followUp') {
+  /** Deletes the jobs that the configuration does not allow, and aborts those of them that are running. */
+  async cancelDisallowedJobs(): Promise<void> {
+    const { database, clock } = this.context;
+    const kinds = SHIELD_JOB_KINDS.filter((kind) => !this.isKindAllowed(kind));
+    if (kinds.length === 0) return;
+    await this.dispatchMutex.runExclusive(async () => {
+      for (const { job, abortController } of this.runningJobs) {
+        if (kinds.includes(job.kind)) abortController.abort();
+      }
+      const deletedCount = await database.write(async (session) => {
+        if (kinds.includes('followUp')) {
           await updateQueuedFollowUpScans(session, {
             status: 'failed',
             errorCode: 'cancelled',
             error: 'The shield was turned off before it could visit this link.',
-            finishedAt: this.context.clock.now(),
+            finishedAt: clock.now(),
           });
         }
-        await deleteJobs(session, kind);
+        return deleteJobs(session, kinds);
       });
+      if (deletedCount > 0) await database.checkpoint();
     });
   }
 
@@ -90,15 +96,23 @@ export class JobQueue {
     return isOnline ? null : 'network';
   }
 
+  private isKindAllowed(kind: ShieldJobKind): boolean {
+    const { enabled, expandShortLinks } = this.store.config;
+    return enabled && (kind === 'followUp' || expandShortLinks);
+  }
+
   private async startDueJobs(): Promise<void> {
     if (!this.isStarted) return;
     const { enabled, followUpWifiOnly } = this.store.config;
     if (!enabled) return this.wakeTimer.cancelWake();
 
     const isNetworkUsable = (await this.getUnmetRequirement()) === null;
-    const waitingDueTimes: number[] = [];
+    // Android would carry a running job over from Wi-Fi to mobile data.
+    if (!isNetworkUsable) for (const { abortController } of this.runningJobs) abortController.abort();
+    const waitingDelaysMs: number[] = [];
     for (const kind of SHIELD_JOB_KINDS) {
-      const runningJobIds = this.listRunningJobs(kind).map(({ job }) => job.id);
+      if (!this.isKindAllowed(kind)) continue;
+      const runningJobIds = [...this.runningJobs].flatMap(({ job }) => (job.kind === kind ? job.id : []));
       const freeSlotCount = MAX_CONCURRENT_JOBS - runningJobIds.length;
       if (freeSlotCount === 0) continue;
       const jobs = await this.context.database.read((session) =>
@@ -106,23 +120,29 @@ export class JobQueue {
       );
       if (!this.isStarted) return;
       for (const job of jobs) {
-        const dueAt = Math.max(job.dueAt, this.pausedUntil);
-        if (isNetworkUsable && dueAt <= this.context.clock.now()) this.startJob(job);
-        else waitingDueTimes.push(dueAt);
+        const delayMs = Math.max(this.getDelayMs(job.dueAt), this.getDelayMs(this.pausedUntil));
+        if (isNetworkUsable && delayMs === 0) this.startJob(job);
+        else waitingDelaysMs.push(delayMs);
       }
     }
     this.wakeTimer.scheduleWake({
-      nextDueAt: Math.min(...waitingDueTimes),
+      dueDelayMs: Math.min(...waitingDelaysMs),
       hasRunningJobs: this.runningJobs.size > 0,
       isNetworkUsable,
       requiresWifi: followUpWifiOnly,
     });
   }
 
+  /** A time further ahead than any retry means that the clock was set back, so it counts as due. */
+  private getDelayMs(dueAt: number): number {
+    const delayMs = dueAt - this.context.clock.now();
+    return delayMs > 0 && delayMs <= MAX_RETRY_DELAY_MS ? delayMs : 0;
+  }
+
   private startJob(job: ShieldJob): void {
     const abortController = new AbortController();
     const completion = this.runJob(job, abortController.signal)
-      .catch(() => this.pause())
+      .catch(() => this.pauseQueue())
       .then(() => {
         this.runningJobs.delete(runningJob);
         return this.dispatchJobs();
@@ -139,15 +159,15 @@ export class JobQueue {
       (session) => updateJob(session, job.id, { attemptCount }),
       { shouldNotify: false },
     );
-    if (!isStored || signal.aborted) return;
+    if (!isStored) return;
 
     const errorCode = await this.runner.attemptJob(job, signal).catch((): ScanErrorCode => 'unexpected');
-    const delayMs = errorCode && getRetryDelayMs(errorCode, attemptCount);
-    if (errorCode === null || errorCode === 'cancelled') return this.finishJob(job, null);
-    if (await this.getUnmetRequirement()) {
-      // Losing the network is not the site's failure, so it does not use up an attempt.
+    if (errorCode === null) return this.finishJob(job, null);
+    if (signal.aborted || (await this.getUnmetRequirement())) {
+      // Losing the network is not the site's failure, so it uses up no attempt. A cancelled job has no row left.
       return this.rescheduleJob(job, job.attemptCount, 0);
     }
+    const delayMs = getRetryDelayMs(errorCode, attemptCount);
     return delayMs ? this.rescheduleJob(job, attemptCount, delayMs) : this.finishJob(job, errorCode);
   }
 
@@ -156,17 +176,17 @@ export class JobQueue {
     await this.context.database.write((session) => updateJob(session, job.id, { attemptCount, dueAt }));
   }
 
-  /** A failed follow-up shows on its scan. A short link has no scan, so its failure counts as an incident. */
   private async finishJob(job: ShieldJob, errorCode: ScanErrorCode | null): Promise<void> {
-    await this.context.database.write((session) => deleteJob(session, job.id));
-    if (errorCode && job.kind === 'shortLink') await this.store.recordIncident('failedCount');
+    const { database } = this.context;
+    await database.write((session) => deleteJob(session, job.id));
+    if (job.kind !== 'shortLink') return;
+    // A failed follow-up shows on its scan. A short link has no scan, so its failure counts as an incident.
+    if (errorCode) await this.store.recordIncident('failedCount');
+    // The write-ahead log would otherwise keep a short link that proved safe.
+    await database.checkpoint();
   }
 
-  private pause(): void {
+  private pauseQueue(): void {
     this.pausedUntil = this.context.clock.now() + ERROR_PAUSE_MS;
-  }
-
-  private listRunningJobs(kind: ShieldJobKind): RunningJob[] {
-    return [...this.runningJobs].filter(({ job }) => job.kind === kind);
   }
 }

@@ -4,7 +4,6 @@ import { getDisplayedVerdict, isWorseVerdict } from '../../core/scoring/displaye
 import { parseUrl } from '../../core/url/parseUrl';
 import { updateHistoryVerdict } from '../../database/historyRepository';
 import { getScanDetails } from '../../database/scanRepository';
-import { getWarningVerdict } from '../../database/shieldActivityRepository';
 import type { ScanService } from '../scan/ScanService';
 import type { ServiceContext } from '../ServiceContext';
 import type { AlertDispatcher } from './AlertDispatcher';
@@ -20,8 +19,9 @@ export class JobRunner {
     private readonly alerts: AlertDispatcher,
   ) {}
 
-  /** Resolves to the error code of a failed attempt, or null. `signal` aborts when the job is cancelled. */
+  /** Resolves to null if the job is complete, otherwise to the attempt's error code. */
   async attemptJob(job: ShieldJob, signal: AbortSignal): Promise<ScanErrorCode | null> {
+    if (signal.aborted) return 'cancelled';
     if (job.scanId) return this.attemptFollowUp(job.scanId, job.sourceApp, signal);
     return job.url ? this.attemptExpansion(job.url, job.sourceApp, signal) : null;
   }
@@ -34,46 +34,49 @@ export class JobRunner {
     const shortLink = parseUrl(href);
     if (!shortLink) return null;
     const expansion = await this.scans.expandShortLink(shortLink);
-    if (signal.aborted) return null;
+    if (signal.aborted) return 'cancelled';
     if (expansion.status === 'failed') return expansion.errorCode;
     if (expansion.status === 'expanded') {
       await this.checker.checkDestination(expansion.destination, shortLink, sourceApp);
+      await this.checker.saveChecks();
     }
     return null;
   }
 
+  /** A follow-up can worsen a warning but never withdraws it: scam sites show scanners a harmless page. */
   private async attemptFollowUp(
     scanId: string,
     sourceApp: string,
     signal: AbortSignal,
   ): Promise<ScanErrorCode | null> {
-    signal.addEventListener('abort', () => this.scans.cancelScan(scanId));
-    const followUp = await this.scans.runFollowUp(scanId);
-    if (!followUp) return null;
-    await this.applyFollowUp(followUp, sourceApp);
-    return followUp.scan.errorCode;
-  }
+    const { database } = this.context;
+    const followUp = await this.runFollowUp(scanId, signal);
+    const parentScanId = followUp?.scan.parentScanId;
+    if (!parentScanId) return null;
+    const parent = await database.read((session) => getScanDetails(session, parentScanId));
+    if (!parent) return null;
 
-  /** A follow-up can worsen a warning but never withdraws it: scam sites show scanners a harmless page. */
-  private async applyFollowUp(followUp: ScanDetails, sourceApp: string): Promise<void> {
-    const { database, appDirectory } = this.context;
-    const { parentScanId } = followUp.scan;
-    if (!parentScanId) return;
-    const { parent, announcedVerdict } = await database.read(async (session) => ({
-      parent: await getScanDetails(session, parentScanId),
-      announcedVerdict: await getWarningVerdict(session, parentScanId),
-    }));
-    if (!parent || !announcedVerdict) return;
-
-    const hasWorsened = isWorseVerdict(getDisplayedVerdict(followUp.scan), announcedVerdict);
+    const verdict = getDisplayedVerdict(followUp.scan);
+    const hasWorsened = isWorseVerdict(verdict, parent.scan.verdict);
     const wasVisited = followUp.scan.status === 'done' && followUp.hops.length > 0;
-    const confirmsParent = wasVisited && announcedVerdict === parent.scan.verdict;
-    if (!hasWorsened && !confirmsParent) return;
+    if (!hasWorsened && !wasVisited) return followUp.scan.errorCode;
 
     const { scan, findings } = hasWorsened ? followUp : parent;
-    const verdict = getDisplayedVerdict(scan);
+    const appLabel = await getAppLabel(this.context.appDirectory, sourceApp);
+    const warning = { appLabel, verdict: getDisplayedVerdict(scan), findings };
+    await this.alerts.updateWarning(warning, parentScanId, hasWorsened);
     if (hasWorsened) await database.write((session) => updateHistoryVerdict(session, parentScanId, verdict));
-    const appLabel = await getAppLabel(appDirectory, sourceApp);
-    await this.alerts.updateWarning({ appLabel, verdict, findings }, parentScanId, hasWorsened);
+    // Even if the visit failed later, because a retry would replace the findings that worsened the verdict.
+    return null;
+  }
+
+  private async runFollowUp(scanId: string, signal: AbortSignal): Promise<ScanDetails | null> {
+    const cancelIfAborted = (): void => {
+      if (signal.aborted) this.scans.cancelScan(scanId);
+    };
+    signal.addEventListener('abort', cancelIfAborted);
+    // `cancelScan` has no effect until the scan's first phase, and `signal` can abort before that.
+    const unsubscribe = this.scans.subscribeToPhases(cancelIfAborted);
+    return this.scans.runFollowUp(scanId).finally(unsubscribe);
   }
 }

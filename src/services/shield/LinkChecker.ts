@@ -1,4 +1,5 @@
-import type { SeenLink } from '../../core/model/shield';
+import { Mutex } from 'async-mutex';
+import type { DailyAppCounts, LinkCounts } from '../../core/model/shield';
 import { evaluateStaticRules } from '../../core/rules/evaluateStaticRules';
 import { assessFindings } from '../../core/scoring/assessFindings';
 import { isFlaggedVerdict } from '../../core/scoring/displayedVerdict';
@@ -9,7 +10,7 @@ import type { ParsedUrl } from '../../core/url/ParsedUrl';
 import type { Session } from '../../database/Database';
 import { addDailyCounts } from '../../database/shieldActivityRepository';
 import { insertJob } from '../../database/shieldJobRepository';
-import { listTrustedHosts } from '../../database/shieldRepository';
+import { isHostTrusted } from '../../database/shieldRepository';
 import { insertQueuedScan, insertScanEvent, insertStaticScan, type UrlAssessment } from '../scan/scanRecords';
 import type { ScanService } from '../scan/ScanService';
 import type { ServiceContext } from '../ServiceContext';
@@ -20,6 +21,10 @@ import type { ShieldStore } from './ShieldStore';
 
 /** Decides what happens to one link: it is skipped as a duplicate, only counted, or stored and alerted. */
 export class LinkChecker {
+  /** Makes `saveChecks` wait for the check in progress. */
+  private readonly mutex = new Mutex();
+  private readonly unsavedCounts: DailyAppCounts[] = [];
+
   constructor(
     private readonly context: ServiceContext,
     private readonly scans: ScanService,
@@ -28,34 +33,45 @@ export class LinkChecker {
     private readonly alerts: AlertDispatcher,
   ) {}
 
-  /** Resolves to true if it may have added a job. */
-  async checkLink(url: ParsedUrl, sourceApp: string): Promise<boolean> {
-    const assessment = await this.assessLink(url);
-    const shouldWarn = await this.shouldWarn(assessment);
-    const claim = this.deduplicator.claimLink(url, shouldWarn ? assessment.verdict : 'safe');
-    if (!claim) return false;
-    if (shouldWarn) {
-      await this.raiseWarning(assessment, sourceApp, claim, 1);
-      return true;
-    }
-
-    const shortLink = this.store.config.expandShortLinks ? findShortLink(url, assessment.findings) : null;
-    await this.tryWrite(async (session) => {
-      await this.saveCheck(session, claim, sourceApp, 1, 0);
-      if (!shortLink) return;
-      await insertJob(session, { kind: 'shortLink', url: shortLink.href, sourceApp, dueAt: claim.seenAt });
+  checkLink(url: ParsedUrl, sourceApp: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const assessment = await this.assessLink(url);
+      const shouldWarn = await this.shouldWarn(assessment);
+      if (!this.deduplicator.claimLink(url, shouldWarn ? assessment.verdict : 'safe')) return;
+      this.addCounts(sourceApp, { checkedCount: 1, warningCount: shouldWarn ? 1 : 0 });
+      if (shouldWarn) await this.raiseWarning(assessment, sourceApp);
+      else await this.queueShortLink(assessment, sourceApp);
     });
-    return shortLink !== null;
   }
 
   /** The short link was counted when it arrived, so a safe destination leaves no record. */
-  async checkDestination(destination: ParsedUrl, shortLink: ParsedUrl, sourceApp: string): Promise<void> {
-    const assessment = await this.assessLink(destination);
-    if (!(await this.shouldWarn(assessment))) return;
-    const claim = this.deduplicator.claimLink(destination, assessment.verdict);
-    if (!claim) return;
-    const findings = [...assessment.findings, createExpandedLinkFinding(shortLink)];
-    await this.raiseWarning({ ...assessment, findings }, sourceApp, claim, 0);
+  checkDestination(destination: ParsedUrl, shortLink: ParsedUrl, sourceApp: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const assessment = await this.assessLink(destination);
+      if (!(await this.shouldWarn(assessment))) return;
+      if (!this.deduplicator.claimLink(destination, assessment.verdict)) return;
+      this.addCounts(sourceApp, { checkedCount: 0, warningCount: 1 });
+      const findings = [...assessment.findings, createExpandedLinkFinding(shortLink)];
+      await this.raiseWarning({ ...assessment, findings }, sourceApp);
+    });
+  }
+
+  /**
+   * Stores the counts and dedupe claims of the checks so far. That comes after their alerts, so process death
+   * cannot leave a claim that suppresses a link which never alerted. Never rejects: dedupe continues in memory.
+   */
+  saveChecks(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const counts = this.unsavedCounts.splice(0);
+      const expiredCount = this.deduplicator.deleteExpiredClaims();
+      if (counts.length === 0 && expiredCount === 0) return;
+      await this.context.database
+        .write(async (session) => {
+          await this.deduplicator.saveClaims(session);
+          await addDailyCounts(session, counts);
+        })
+        .catch(() => undefined);
+    });
   }
 
   /** If the IOC lists cannot be read, the static rules alone still decide. */
@@ -71,55 +87,45 @@ export class LinkChecker {
 
   private async shouldWarn({ url, findings, verdict }: UrlAssessment): Promise<boolean> {
     if (!isFlaggedVerdict(verdict)) return false;
-    const trustedHosts = await this.context.database.read(listTrustedHosts).catch(() => []);
-    const isHostTrusted = trustedHosts.some(({ host }) => host === url.hostname);
-    return !isHostTrusted || findTrustObstacle(url, findings) !== null;
+    const isTrusted = await this.context.database
+      .read((session) => isHostTrusted(session, url.hostname))
+      .catch(() => false);
+    return !isTrusted || findTrustObstacle(url, findings) !== null;
   }
 
-  private async raiseWarning(
-    assessment: UrlAssessment,
-    sourceApp: string,
-    claim: SeenLink,
-    checkedCount: number,
-  ): Promise<void> {
+  private addCounts(sourceApp: string, counts: LinkCounts): void {
+    const now = this.context.clock.now();
+    this.unsavedCounts.push({ ...counts, day: getDayKey(now), sourceApp, lastCheckedAt: now });
+  }
+
+  private async queueShortLink({ url, findings }: UrlAssessment, sourceApp: string): Promise<void> {
+    const { database, clock } = this.context;
+    const shortLink = this.store.config.expandShortLinks ? findShortLink(url, findings) : null;
+    if (!shortLink) return;
+    await database.write((session) =>
+      insertJob(session, { kind: 'shortLink', url: shortLink.href, sourceApp, dueAt: clock.now() }),
+    );
+  }
+
+  private async raiseWarning(assessment: UrlAssessment, sourceApp: string): Promise<void> {
+    const { url, verdict, findings } = assessment;
     const [appLabel, scanId] = await Promise.all([
       getAppLabel(this.context.appDirectory, sourceApp),
-      this.tryWrite(async (session) => {
-        await this.saveCheck(session, claim, sourceApp, checkedCount, 1);
-        return insertWarning(session, assessment, sourceApp, claim.seenAt);
-      }),
+      this.saveWarning(assessment, sourceApp),
     ]);
     try {
-      const { verdict, findings } = assessment;
       await this.alerts.presentWarning({ appLabel, verdict, findings }, scanId);
     } catch {
+      this.deduplicator.releaseClaim(url);
       await this.store.recordIncident('failedCount');
-      await this.deduplicator.releaseClaim(claim);
     }
   }
 
-  private async saveCheck(
-    session: Session,
-    claim: SeenLink,
-    sourceApp: string,
-    checkedCount: number,
-    warningCount: number,
-  ): Promise<void> {
-    await this.deduplicator.saveClaim(session, claim);
-    const day = getDayKey(claim.seenAt);
-    await addDailyCounts(session, {
-      day,
-      sourceApp,
-      checkedCount,
-      warningCount,
-      lastCheckedAt: claim.seenAt,
-    });
-  }
-
-  /** Resolves to null if the write fails, so that a full disk does not stop the alert. */
-  private async tryWrite<Result>(operation: (session: Session) => Promise<Result>): Promise<Result | null> {
+  /** Resolves to the static scan's id, or to null if the write fails: a full disk must not stop the alert. */
+  private async saveWarning(assessment: UrlAssessment, sourceApp: string): Promise<string | null> {
+    const { database, clock } = this.context;
     try {
-      return await this.context.database.write(operation);
+      return await database.write((session) => insertWarning(session, assessment, sourceApp, clock.now()));
     } catch {
       await this.store.recordIncident('unsavedCount');
       return null;

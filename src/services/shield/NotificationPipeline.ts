@@ -11,7 +11,6 @@ export class NotificationPipeline {
   /** One notification at a time, so that a burst's first alert does not wait for all the others' checks. */
   private readonly mutex = new Mutex();
   private pendingCount = 0;
-  private hasNewJobs = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -25,21 +24,20 @@ export class NotificationPipeline {
     this.pendingCount += 1;
     await this.mutex.runExclusive(() => this.checkNotification(notification)).catch(this.recordFailure);
     this.pendingCount -= 1;
-    // Jobs start after a burst, so that they do not compete with the alerts that are still to come.
-    if (this.pendingCount > 0 || !this.hasNewJobs) return;
-    this.hasNewJobs = false;
+    // The rest waits for the end of a burst, so that it does not compete with the alerts still to come.
+    if (this.pendingCount > 0) return;
+    await this.checker.saveChecks();
     void this.queue.dispatchJobs();
   };
 
   private async checkNotification({ sourceApp, title, text }: IncomingNotification): Promise<void> {
-    if (!this.isWatched(sourceApp)) return;
     for (const url of extractUrls(`${title}\n${text}`)) {
-      const hasNewJob = await this.checker.checkLink(url, sourceApp).catch(this.recordFailure);
-      if (hasNewJob) this.hasNewJobs = true;
+      if (!this.isWatched(sourceApp)) return;
+      await this.checker.checkLink(url, sourceApp).catch(this.recordFailure);
     }
   }
 
-  /** The listener filters too, but a notification can wait in its queue while the configuration changes. */
+  /** The listener filters too, but the configuration can change before a notification's last link is checked. */
   private isWatched(sourceApp: string): boolean {
     const { notificationSource } = this.context;
     const { enabled, ignoredApps } = this.store.config;

@@ -37,7 +37,7 @@ export interface WatchedApp extends InstalledApp, LinkCounts {
 
 /** What the Shield screens show of the shield's work. */
 export class ShieldActivityService {
-  private installedAppsCache: { apps: InstalledApp[]; expiresAt: number } | null = null;
+  private installedAppsCache: { apps: InstalledApp[]; listedAt: number } | null = null;
 
   constructor(private readonly context: ServiceContext) {}
 
@@ -46,7 +46,7 @@ export class ShieldActivityService {
     const now = clock.now();
     const { week, lastCheckedAt, warnings } = await database.read(async (session) => ({
       week: summarizeWeek(await listDailyCounts(session, getFirstDayOfWeek(now)), now),
-      lastCheckedAt: await getLastCheckTime(session),
+      lastCheckedAt: await getLastCheckTime(session, clock.now()),
       warnings: await listRecentWarnings(session, RECENT_WARNING_COUNT),
     }));
     const recentWarnings = await Promise.all(
@@ -89,9 +89,12 @@ export class ShieldActivityService {
 
   private async listInstalledApps(): Promise<InstalledApp[]> {
     const now = this.context.clock.now();
-    if (!this.installedAppsCache || now > this.installedAppsCache.expiresAt) {
+    if (
+      !this.installedAppsCache ||
+      Math.abs(now - this.installedAppsCache.listedAt) > INSTALLED_APPS_CACHE_MS
+    ) {
       const apps = await this.context.appDirectory.listApps();
-      this.installedAppsCache = { apps, expiresAt: now + INSTALLED_APPS_CACHE_MS };
+      this.installedAppsCache = { apps, listedAt: now };
     }
     return this.installedAppsCache.apps;
   }

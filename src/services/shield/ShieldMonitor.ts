@@ -1,15 +1,22 @@
 import type { ShieldState } from '../../core/model/shield';
-import { OUTAGE_ALERT_TEXTS } from '../../core/shield/alertTexts';
+import {
+  OUTAGE_ALERT_TEXTS,
+  RECOVERY_ALERT_TEXT,
+  START_FAILURE_ALERT_TEXT,
+} from '../../core/shield/alertTexts';
 import { deriveShieldState } from '../../core/shield/shieldState';
 import type { ServiceContext } from '../ServiceContext';
 import type { ShieldStore } from './ShieldStore';
 
 const OUTAGE_ALERT_ID = 'shield-outage';
+const START_FAILURE_ALERT_ID = 'shield-start-failure';
 /** Android binds the listener shortly after it starts the process, so a disconnection is confirmed first. */
 const REBIND_TIMEOUT_MS = 3_000;
 
 /** Compares what the user switched on with what Android allows, so that the shield never stops unnoticed. */
 export class ShieldMonitor {
+  private hasReportedStartFailure = false;
+
   constructor(
     private readonly context: ServiceContext,
     private readonly store: ShieldStore,
@@ -25,7 +32,7 @@ export class ShieldMonitor {
     } else if (config.enabled) {
       if (status.accessState !== 'granted') await this.store.updateStatus({ accessState: 'granted' });
       if (!notificationSource.isListenerConnected()) notificationSource.requestRebind();
-      else if (status.reportedOutage) await this.store.updateStatus({ reportedOutage: null });
+      else if (status.reportedOutage) await this.reportRecovery().catch(() => undefined);
     } else if (status.accessState === 'revoked') {
       await this.store.updateStatus({ accessState: 'pending' });
     }
@@ -59,5 +66,24 @@ export class ShieldMonitor {
     const alert = { id: OUTAGE_ALERT_ID, ...OUTAGE_ALERT_TEXTS[state], isSilent: false, scanId: null };
     await this.context.alertPresenter.presentAlert(alert);
     await this.store.updateStatus({ reportedOutage: state });
+  }
+
+  /** Nothing can be stored, so the alert repeats at most once per process, and only if it was dismissed. */
+  async reportStartFailure(): Promise<void> {
+    const { alertPresenter } = this.context;
+    if (this.hasReportedStartFailure || (await alertPresenter.isAlertDisplayed(START_FAILURE_ALERT_ID)))
+      return;
+    const alert = { id: START_FAILURE_ALERT_ID, ...START_FAILURE_ALERT_TEXT, isSilent: false, scanId: null };
+    await alertPresenter.presentAlert(alert);
+    this.hasReportedStartFailure = true;
+  }
+
+  /** Corrects an outage alert that is still displayed. */
+  private async reportRecovery(): Promise<void> {
+    const { alertPresenter } = this.context;
+    await this.store.updateStatus({ reportedOutage: null });
+    if (!(await alertPresenter.isAlertDisplayed(OUTAGE_ALERT_ID))) return;
+    const alert = { id: OUTAGE_ALERT_ID, ...RECOVERY_ALERT_TEXT, isSilent: true, scanId: null };
+    await alertPresenter.presentAlert(alert);
   }
 }

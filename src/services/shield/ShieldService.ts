@@ -3,7 +3,6 @@ import type { Unsubscribe } from '../../core/async/Emitter';
 import type { ScanDetails } from '../../core/model/scan';
 import {
   NO_INCIDENTS,
-  SHIELD_JOB_KINDS,
   type IncidentCounts,
   type ShieldConfig,
   type ShieldState,
@@ -39,6 +38,7 @@ export class ShieldService {
   private readonly store: ShieldStore;
   private readonly deduplicator: LinkDeduplicator;
   private readonly alerts: AlertDispatcher;
+  private readonly checker: LinkChecker;
   private readonly queue: JobQueue;
   private readonly pipeline: NotificationPipeline;
   private readonly monitor: ShieldMonitor;
@@ -55,9 +55,9 @@ export class ShieldService {
     this.store = new ShieldStore(context);
     this.deduplicator = new LinkDeduplicator(context, this.store);
     this.alerts = new AlertDispatcher(context, this.store);
-    const checker = new LinkChecker(context, scans, this.store, this.deduplicator, this.alerts);
-    this.queue = new JobQueue(context, this.store, new JobRunner(context, scans, checker, this.alerts));
-    this.pipeline = new NotificationPipeline(context, this.store, checker, this.queue);
+    this.checker = new LinkChecker(context, scans, this.store, this.deduplicator, this.alerts);
+    this.queue = new JobQueue(context, this.store, new JobRunner(context, scans, this.checker, this.alerts));
+    this.pipeline = new NotificationPipeline(context, this.store, this.checker, this.queue);
     this.monitor = new ShieldMonitor(context, this.store);
     this.trustedHosts = new TrustedHostService(context);
     this.activity = new ShieldActivityService(context);
@@ -84,18 +84,24 @@ export class ShieldService {
   /** Resolves when the queued notifications and the jobs that can run now are handled. */
   async runBackgroundTask(): Promise<void> {
     await this.context.notificationSource.drainQueue();
-    await this.checkHealth();
+    await this.checker.saveChecks();
+    await this.checkListener();
     await this.monitor.reportOutage();
     await this.queue.drainJobs();
     await this.alerts.flushSummary();
   }
 
-  /** Reads the stored configuration again and passes it to the listener, after a restore or Delete all data. */
+  /** For a background task in which `start` failed. */
+  reportStartFailure(): Promise<void> {
+    return this.monitor.reportStartFailure();
+  }
+
+  /** Reads the stored configuration and passes it to the listener, at start and after Delete all data. */
   async reloadConfig(): Promise<void> {
     await this.store.load();
-    await this.deduplicator.load();
-    await this.checkHealth();
-    void this.queue.dispatchJobs();
+    await this.deduplicator.loadClaims();
+    await this.monitor.checkListener();
+    await this.applyConfig();
   }
 
   /** Reports changes to `getOverview`'s result that no database write announces. */
@@ -119,11 +125,10 @@ export class ShieldService {
 
   /** Without access, the shield is `needsAccess` until the user grants it. */
   async setEnabled(enabled: boolean): Promise<void> {
-    await this.store.updateStatus({ accessState: 'pending', reportedOutage: null });
+    await this.store.updateStatus({ accessState: 'pending' });
     await this.store.updateConfig({ enabled });
-    if (!enabled) await this.cancelAllJobs();
-    await this.checkListener();
-    await this.queue.dispatchJobs();
+    await this.monitor.checkListener();
+    await this.applyConfig();
   }
 
   async setFollowUpWifiOnly(followUpWifiOnly: boolean): Promise<void> {
@@ -133,7 +138,7 @@ export class ShieldService {
 
   async setExpandShortLinks(expandShortLinks: boolean): Promise<void> {
     await this.store.updateConfig({ expandShortLinks });
-    if (!expandShortLinks) await this.queue.cancelJobs('shortLink');
+    await this.applyConfig();
   }
 
   setAppIgnored(packageName: string, isIgnored: boolean): Promise<void> {
@@ -181,23 +186,20 @@ export class ShieldService {
     return deriveFollowUpState({ scan, hopCount: hops.length, hasJob, unmetRequirement });
   }
 
-  private async checkHealth(): Promise<void> {
-    await this.checkListener();
-    await this.context.database
-      .write((session) => this.deduplicator.deleteExpiredClaims(session), { shouldNotify: false })
-      .catch(() => undefined);
-  }
-
   private async checkListener(): Promise<void> {
     const wasEnabled = this.store.config.enabled;
     await this.monitor.checkListener();
-    if (!wasEnabled || this.store.config.enabled) return;
-    // Jobs that cannot be deleted now do not run while the shield is off.
-    await this.cancelAllJobs().catch(() => undefined);
-    await this.queue.dispatchJobs();
+    if (wasEnabled && !this.store.config.enabled) await this.applyConfig();
   }
 
-  private async cancelAllJobs(): Promise<void> {
-    for (const kind of SHIELD_JOB_KINDS) await this.queue.cancelJobs(kind);
+  /** Ends the work that the configuration no longer allows. Once the shield is off, nothing is stored later. */
+  private async applyConfig(): Promise<void> {
+    // Waits for the link in progress, which can still add a job and a pending summary.
+    await this.checker.saveChecks();
+    await this.alerts.flushSummary();
+    // A disallowed job never starts, so one that cannot be deleted now can wait for the next process.
+    await this.queue.cancelDisallowedJobs().catch(() => undefined);
+    // Not awaited, so that a cold alert does not wait for the network state.
+    void this.queue.dispatchJobs();
   }
 }

@@ -8,9 +8,9 @@ const RECOVERY_DELAY_MS = 2 * 60_000;
 /** Android penalizes an app that schedules jobs hundreds of times a minute, as a burst of links would. */
 const THROTTLE_INTERVAL_MS = 5_000;
 
-export interface QueueOutlook {
-  /** When the first waiting job is due. Infinity if none waits. */
-  nextDueAt: number;
+interface QueueState {
+  /** The time until the first waiting job is due. Infinity if none waits. */
+  dueDelayMs: number;
   hasRunningJobs: boolean;
   isNetworkUsable: boolean;
   requiresWifi: boolean;
@@ -27,8 +27,7 @@ export class WakeTimer {
     private readonly onDue: () => void,
   ) {}
 
-  scheduleWake({ nextDueAt, hasRunningJobs, isNetworkUsable, requiresWifi }: QueueOutlook): void {
-    const dueDelayMs = Math.max(0, nextDueAt - this.context.clock.now());
+  scheduleWake({ dueDelayMs, hasRunningJobs, isNetworkUsable, requiresWifi }: QueueState): void {
     this.clearTimer();
     if (isNetworkUsable && dueDelayMs < Infinity) this.timer = setTimeout(this.onDue, dueDelayMs);
 

@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { getDisplayedVerdict } from '../../core/scoring/displayedVerdict';
 import { MAX_ATTEMPT_COUNT } from '../../core/shield/retryPolicy';
 import { MAX_CONCURRENT_JOBS } from './JobQueue';
 import { HEALTH_CHECK_INTERVAL_MS } from './WakeTimer';
@@ -76,6 +77,20 @@ describe('the alert after a follow-up', () => {
       expect(events).toMatchObject([{ kind: 'shield_alert', verdict: 'malicious' }]);
     });
   });
+
+  test('that worsens the verdict and then fails is not weakened by a retry', async () => {
+    device.server.setRoute('/landing', respondWithRedirect('https://paypa1-login.example/gone'));
+    device.server.setRoute('/gone', resetConnection);
+    await postMessage(device, IP_LINK);
+    await runBackgroundTask();
+    device.server.setRoute('/landing', respondWithPage('<title>Harmless</title>'));
+    device.standIns.clock.advanceBy(HOUR_MS);
+
+    await runBackgroundTask();
+
+    const [, followUp] = await listScans(device);
+    expect(getDisplayedVerdict(followUp)).toBe('malicious');
+  });
 });
 
 describe('waiting', () => {
@@ -107,6 +122,43 @@ describe('waiting', () => {
     await waitUntil(async () => (await listJobs(device)).length === 0);
 
     expect(await getFollowUpState()).toMatchObject({ status: 'done' });
+  });
+
+  test('a follow-up is not delayed by a clock that was set back', async () => {
+    setNetwork('offline');
+    await postMessage(device, IP_LINK);
+    device.standIns.clock.advanceBy(-24 * HOUR_MS);
+
+    setNetwork('wifi');
+    await runBackgroundTask();
+
+    expect(await getFollowUpState()).toMatchObject({ status: 'done' });
+  });
+
+  describe('with Wi-Fi only, a follow-up that loses Wi-Fi', () => {
+    beforeEach(async () => {
+      await device.services.shield.setFollowUpWifiOnly(true);
+      device.server.setRoute('/landing', (request, response) => {
+        setNetwork('cellular');
+        respondWithRedirect('https://shop.example/')(request, response);
+      });
+      await postMessage(device, IP_LINK);
+      await runBackgroundTask();
+    });
+
+    test('makes no request on mobile data', async () => {
+      expect(device.requestedUrls).toEqual([IP_LINK]);
+      expect(await getFollowUpState()).toEqual({ status: 'waiting', requirement: 'wifi' });
+    });
+
+    test('runs again when Wi-Fi returns', async () => {
+      device.server.setRoute('/landing', respondWithPage('<title>Back</title>'));
+
+      setNetwork('wifi');
+      await runBackgroundTask();
+
+      expect(await getFollowUpState()).toMatchObject({ status: 'done' });
+    });
   });
 
   test('with an empty queue, only the health check is scheduled', async () => {
@@ -251,6 +303,20 @@ describe('cancellation', () => {
       explanation: expect.stringContaining('turned off'),
     });
     expect(device.standIns.wakeScheduler.scheduledRequest).toBeNull();
+  });
+
+  test('a follow-up that is about to start when the shield is switched off contacts nothing', async () => {
+    const { scans, shield } = device.services;
+    const runFollowUp = scans.runFollowUp.bind(scans);
+    jest.spyOn(scans, 'runFollowUp').mockImplementation(async (...parameters) => {
+      await shield.setEnabled(false);
+      return runFollowUp(...parameters);
+    });
+
+    await postMessage(device, IP_LINK);
+    await runBackgroundTask();
+
+    expect(device.requestedUrls).toEqual([]);
   });
 
   test('switching the shield off aborts a running follow-up', async () => {

@@ -1,14 +1,15 @@
-import { existsSync, readFileSync } from 'node:fs';
 import {
   addIocDomain,
   enableShield,
   executeSql,
   IP_LINK,
   listHistoryEvents,
+  listJobs,
   listScans,
   postMessage,
 } from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { shieldSeenLinks } from '../../database/schema/shield';
 import { DEDUPE_WINDOW_MS } from './LinkDeduplicator';
 
@@ -23,9 +24,11 @@ beforeEach(async () => {
 });
 afterEach(() => device.dispose());
 
-function readDatabaseFiles() {
-  const paths = [device.databasePath, `${device.databasePath}-wal`].filter(existsSync);
-  return paths.map((path) => readFileSync(path, 'latin1')).join('');
+const listSeenLinks = () =>
+  device.services.context.database.read(({ orm }) => orm.select().from(shieldSeenLinks));
+
+function createManyLinks(linkCount) {
+  return Array.from({ length: linkCount }, (_, index) => `${IP_LINK}?${index}`).join(' ');
 }
 
 async function getIncidents() {
@@ -82,15 +85,67 @@ describe('privacy', () => {
     await postMessage(device, `MARKER7731 ${IP_LINK} MARKER7731`);
     await device.services.startup.runBackgroundTask();
 
-    expect(readDatabaseFiles()).toContain(IP_LINK);
-    expect(readDatabaseFiles()).not.toContain('MARKER7731');
+    expect(device.readDatabaseFiles()).toContain(IP_LINK);
+    expect(device.readDatabaseFiles()).not.toContain('MARKER7731');
   });
 
   test('a safe link is counted but never reaches the database file', async () => {
     await postMessage(device, 'https://recipes.example/soup?token=SECRET4410');
 
     expect((await device.services.shield.activity.getActivity()).week.checkedCount).toBe(1);
-    expect(readDatabaseFiles()).not.toMatch(/recipes\.example|SECRET4410/);
+    expect(device.readDatabaseFiles()).not.toMatch(/recipes\.example|SECRET4410/);
+  });
+
+  test('an export holds the flagged link, but no text and no safe link', async () => {
+    device.standIns.networkMonitor.setNetwork('wifi');
+    await postMessage(device, `MARKER7731 ${IP_LINK} MARKER7731 https://recipes.example/?token=SECRET4410`);
+    await device.services.startup.runBackgroundTask();
+
+    await device.services.backup.shareExport();
+
+    const [{ text }] = device.standIns.fileStore.sharedFiles;
+    expect(text).toContain(IP_LINK);
+    expect(text).not.toMatch(/MARKER7731|Sam\b|SECRET4410/);
+  });
+});
+
+describe('a very large notification', () => {
+  test('alerts for a flagged link after hundreds of safe ones', async () => {
+    const safeLinks = Array.from({ length: 500 }, (_, index) => `https://recipes.example/${index}`);
+
+    await postMessage(device, `${safeLinks.join(' ')} ${IP_LINK}`);
+
+    expect(alerts).toHaveLength(1);
+    const { week } = await device.services.shield.activity.getActivity();
+    expect(week).toMatchObject({ checkedCount: 501, warningCount: 1 });
+  });
+
+  test('alerts for a flagged link that is padded to 100,000 characters', async () => {
+    await postMessage(device, `${IP_LINK}?${'a'.repeat(100_000)}`);
+
+    expect(alerts).toMatchObject([{ scanId: expect.any(String) }]);
+  });
+
+  test('leaves no follow-up waiting if the shield is switched off halfway', async () => {
+    const delivery = postMessage(device, createManyLinks(50));
+
+    await device.services.shield.setEnabled(false);
+    await delivery;
+
+    expect(await listJobs(device)).toEqual([]);
+  });
+
+  test('leaves nothing behind if all data is deleted halfway', async () => {
+    const firstAlert = new Promise((resolve) => device.standIns.alertPresenter.changes.subscribe(resolve));
+    const delivery = postMessage(device, createManyLinks(50));
+    await firstAlert;
+
+    await device.services.backup.deleteAllData();
+    await delivery;
+    await device.services.startup.runBackgroundTask();
+
+    expect(device.readDatabaseFiles()).not.toMatch(/203\.0\.113\.7|example\.messages/);
+    expect(device.standIns.alertPresenter.displayedAlerts).toEqual([]);
   });
 });
 
@@ -176,15 +231,41 @@ describe('dedupe', () => {
     expect(alerts.map(({ body }) => body)).toEqual([expect.stringMatching(/^Malicious: /)]);
   });
 
-  test('deletes expired hashes', async () => {
+  test('does not suppress a link if the process died before its alert', async () => {
+    const presentAlert = jest.spyOn(device.standIns.alertPresenter, 'presentAlert');
+    presentAlert.mockReturnValueOnce(new Promise(() => undefined));
+    void postMessage(device, IP_LINK);
+    await waitUntil(() => presentAlert.mock.calls.length === 1);
+    device.restartProcess();
+    await device.services.startup.startApp();
+
+    void postMessage(device, IP_LINK);
+    await waitUntil(() => alerts.length > 0);
+
+    expect(alerts).toMatchObject([{ title: 'Suspicious link in Messages' }]);
+  });
+
+  test.each([
+    ['ten minutes later', DEDUPE_WINDOW_MS],
+    ['when the clock is set back', -24 * 60 * 60_000],
+  ])('deletes a hash %s', async (_name, durationMs) => {
     await postMessage(device, 'https://recipes.example/soup');
-    device.standIns.clock.advanceBy(DEDUPE_WINDOW_MS + 1);
+    device.standIns.clock.advanceBy(durationMs);
 
     await device.services.startup.runBackgroundTask();
 
-    const rows = await device.services.context.database.read(({ orm }) => orm.select().from(shieldSeenLinks));
-    expect(rows).toEqual([]);
+    expect(await listSeenLinks()).toEqual([]);
   });
+});
+
+test('the time of the last check follows a clock that was set back', async () => {
+  await postMessage(device, 'https://recipes.example/soup');
+  device.standIns.clock.advanceBy(-30 * 24 * 60 * 60_000);
+  await postMessage(device, 'https://recipes.example/bread');
+
+  const { lastCheckedAt } = await device.services.shield.activity.getActivity();
+
+  expect(lastCheckedAt).toBeLessThanOrEqual(device.standIns.clock.now());
 });
 
 describe('failures', () => {
@@ -195,6 +276,16 @@ describe('failures', () => {
 
     expect(alerts).toMatchObject([{ title: 'Suspicious link in Messages', scanId: null }]);
     expect(await getIncidents()).toMatchObject({ unsavedCount: 1 });
+  });
+
+  test('an unwritable database does not stop a new process from alerting', async () => {
+    device.restartProcess();
+    await executeSql(device, 'PRAGMA query_only = ON');
+    await postMessage(device, IP_LINK);
+
+    await device.services.startup.runBackgroundTask();
+
+    expect(alerts).toMatchObject([{ title: 'Suspicious link in Messages' }]);
   });
 
   test('an unwritable database does not stop dedupe', async () => {

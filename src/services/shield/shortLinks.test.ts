@@ -1,5 +1,12 @@
 import { respondWithRedirect } from '../../../test/server/responses';
-import { enableShield, IP_LINK, listJobs, listScans, postMessage } from '../../../test/support/shieldActions';
+import {
+  enableShield,
+  executeSql,
+  IP_LINK,
+  listJobs,
+  listScans,
+  postMessage,
+} from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
 import { MAX_ATTEMPT_COUNT } from '../../core/shield/retryPolicy';
 
@@ -61,6 +68,14 @@ describe('with the opt-in', () => {
     expect([...(await listScans(device)), ...(await listJobs(device))]).toEqual([]);
   });
 
+  test('a short link that proves safe leaves no bytes in the database files', async () => {
+    device.server.setRoute('bit.ly/abc', respondWithRedirect('https://recipes.example/soup'));
+
+    await receiveMessage(SHORT_LINK);
+
+    expect(device.readDatabaseFiles()).not.toContain(SHORT_LINK);
+  });
+
   test('expansion waits for Wi-Fi when follow-ups do', async () => {
     await device.services.shield.setFollowUpWifiOnly(true);
     device.standIns.networkMonitor.setNetwork('cellular');
@@ -77,6 +92,19 @@ describe('with the opt-in', () => {
 
     await device.services.shield.setExpandShortLinks(false);
 
+    expect(device.readDatabaseFiles()).not.toContain(SHORT_LINK);
+  });
+
+  test('a waiting short link is not contacted if the process died just after the opt-out', async () => {
+    device.standIns.networkMonitor.setNetwork('offline');
+    await receiveMessage(SHORT_LINK);
+    await executeSql(device, 'UPDATE shield_config SET expandShortLinks = FALSE');
+    device.restartProcess();
+
+    device.standIns.networkMonitor.setNetwork('wifi');
+    await device.services.startup.runBackgroundTask();
+
+    expect(device.requestedUrls).toEqual([]);
     expect(await listJobs(device)).toEqual([]);
   });
 

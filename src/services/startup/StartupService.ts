@@ -29,9 +29,14 @@ export class StartupService {
 
   /** Resolves when the queued notifications and the follow-ups that can run now are handled. */
   async runBackgroundTask(): Promise<void> {
-    await this.startProcess();
-    await this.participants.shield.runBackgroundTask();
-    await this.participants.retention.purgeExpiredIfDue();
+    const { shield, retention } = this.participants;
+    try {
+      await this.startProcess();
+    } catch {
+      return shield.reportStartFailure();
+    }
+    await shield.runBackgroundTask();
+    await retention.purgeExpiredIfDue();
   }
 
   /** Runs once per process, because recovery treats all unfinished work as left by a dead process. */
@@ -45,8 +50,8 @@ export class StartupService {
 
   private async recoverAndStart(): Promise<void> {
     const { scans, feeds, shield } = this.participants;
-    await scans.recoverInterruptedScans();
-    await feeds.recoverInterruptedRefreshes();
+    // Recovery writes, and the shield has to start on a full disk too. The next process recovers again.
+    await Promise.allSettled([scans.recoverInterruptedScans(), feeds.recoverInterruptedRefreshes()]);
     await shield.start();
   }
 }

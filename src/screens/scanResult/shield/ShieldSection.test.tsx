@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { press, renderApp, setUpDevice } from '../../../../test/support/renderApp';
+import { respondWithRedirect } from '../../../../test/server/responses';
+import { openTab, press, renderApp, setUpDevice } from '../../../../test/support/renderApp';
 import { addIocDomain, enableShield, IP_LINK, postMessage } from '../../../../test/support/shieldActions';
 
 const getDevice = setUpDevice();
@@ -19,6 +20,30 @@ test('tapping an alert shows the source app and time', async () => {
 
   expect(await screen.findByText('Found in Messages')).toBeOnTheScreen();
   expect(screen.getByText(/^(Today|Yesterday) at \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('a warning about a short link names both the short link and its destination', async () => {
+  getDevice().extraHosts.add('bit.ly');
+  getDevice().server.setRoute('bit.ly/abc', respondWithRedirect(IP_LINK));
+  await getDevice().services.shield.setExpandShortLinks(true);
+
+  await openWarning('https://bit.ly/abc');
+
+  expect(await screen.findByText(/The message showed bit\.ly\/abc/)).toBeOnTheScreen();
+  expect(screen.getAllByText('203.0.113.7')[0]).toBeOnTheScreen();
+});
+
+test('a follow-up opened from History shows the warning with its source and state', async () => {
+  await postMessage(getDevice(), IP_LINK);
+  await getDevice().services.startup.runBackgroundTask();
+  await renderApp(getDevice());
+  await openTab('History');
+
+  await press(/Follow-up scan/);
+
+  expect(await screen.findByText('Found in Messages')).toBeOnTheScreen();
+  expect(await screen.findByText('Follow-up is done')).toBeOnTheScreen();
+  expect(screen.getByText(/^Be careful\./)).toBeOnTheScreen();
 });
 
 test('a follow-up that waits for Wi-Fi finishes while the result is open', async () => {
