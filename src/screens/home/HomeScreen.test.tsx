@@ -5,7 +5,7 @@ import { normalizeUrl } from '../../core/url/normalizeUrl';
 
 const getDevice = setUpDevice();
 
-const findResultScreen = () => screen.findByRole('heading', { name: 'Scan result' });
+const findResultScreen = () => screen.findByRole('button', { name: 'Share result' });
 
 test('Paste fills the input from the clipboard', async () => {
   getDevice().standIns.systemActions.clipboardText = 'https://a.test/x';

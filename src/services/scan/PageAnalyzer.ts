@@ -3,6 +3,7 @@ import type { PageObservations } from '../../core/page/PageObservations';
 import { isOriginOnly } from '../../core/page/ResourceSet';
 import { getScriptSources } from '../../core/page/sandbox/getScriptSources';
 import { evaluateForms } from '../../core/page/signs/evaluateForms';
+import { evaluateFrames } from '../../core/page/signs/evaluateFrames';
 import { OBFUSCATED_SCRIPT_FINDING, PARTIAL_ANALYSIS_FINDING } from '../../core/page/signs/pageFindings';
 import { summarizeTrackers } from '../../core/page/summarizeTrackers';
 import { evaluateRedirectTarget } from '../../core/response/hopFindings';
@@ -84,6 +85,8 @@ export class PageAnalyzer {
     log.addFindings(
       evaluateForms({ ...content, assetUrls: page.assetUrls, resources: page.resources }, page.url),
     );
+    // A page with headings or a logo of its own embeds a widget, such as a pay button.
+    if (content.identityTexts.length === 0) log.addFindings(evaluateFrames(resources, page.url));
     if (page.hasSkippedTags || page.resources.hasOverflowed) log.addFindings([PARTIAL_ANALYSIS_FINDING]);
 
     const targets: IocTarget[] = [];

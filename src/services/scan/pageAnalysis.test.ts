@@ -75,6 +75,25 @@ describe('the fetched page', () => {
     expect(findFinding(details, 'brand-credential-form').evidence.imitatedBrand.domain).toBe('paypal.com');
   });
 
+  test.each([
+    ['https://paypa1-login.example/', 'suspicious'],
+    ['https://www.youtube-nocookie.com/embed/a1', 'safe'],
+    ['https://www.googletagmanager.com/ns.html?id=GTM-0', 'safe'],
+    ['https://www.paypalobjects.com/button.html', 'safe'],
+  ])('a page whose only frame is %s is %s', async (frameUrl, expectedVerdict) => {
+    const { scan } = await scanPage(`<iframe src="${frameUrl}"></iframe>`);
+
+    expect(scan.verdict).toBe(expectedVerdict);
+  });
+
+  test('a shop’s page with a pay button in a frame is Safe', async () => {
+    const { scan } = await scanPage(
+      '<h1>Basket</h1><iframe src="https://static-na.payments-amazon.com/a"></iframe>',
+    );
+
+    expect(scan.verdict).toBe('safe');
+  });
+
   test('an APK download is Suspicious and never reaches the sandbox', async () => {
     const { scan } = await runFullScan(device, 'https://site.example/download.apk');
 

@@ -149,9 +149,10 @@ export class PageCollector {
     // A relative image is the site's own, so it is no tracker.
     if (src.includes('//')) this.addResource('image', src);
     // An image after a field, or with a label, is a sign-in option, a payment method or a social link.
-    if (this.hasField || this.page.identityTexts.length >= MAX_IDENTITY_TEXT_COUNT) return;
+    if (this.hasField) return;
     const isLogo = this.page.identityTexts.length === 0 || /logo/i.test(`${alt} ${id} ${className} ${src}`);
-    if (!isLogo || this.readTextUntil(endIndex, LABEL_END_PATTERN)) return;
+    if (!isLogo || this.incrementTagCount('logo') > MAX_IDENTITY_TEXT_COUNT) return;
+    if (this.readTextUntil(endIndex, LABEL_END_PATTERN)) return;
     this.addIdentityText(/^(?:logo)?$/i.test(alt) ? getFileStem(src) : alt);
   }
 

@@ -9,6 +9,7 @@ import { classifyFields, type RequestedData } from './classifyFields';
 import { findBrandClaim, type PageIdentity } from './findBrandClaim';
 import { isEstablishedSite } from './isEstablishedSite';
 
+/** The most sensitive first. */
 const DATA_LABELS: Record<RequestedData, string> = {
   recoveryPhrase: 'wallet’s recovery phrase',
   card: 'card details',
@@ -42,7 +43,13 @@ interface FormPage extends PageIdentity, Pick<PageObservations, 'forms'> {
 /** Judges what a page's forms ask for, under whose name, and where they send it. */
 export function evaluateForms(page: FormPage, url: ParsedUrl): Finding[] {
   const findings: (Finding | null)[] = [];
-  const mostSensitiveData = classifyFields(page.forms.flatMap((form) => form.fields));
+  const forms = page.forms.map(({ actionUrl, fields }) => ({
+    actionUrl,
+    requestedData: classifyFields(fields),
+  }));
+  const mostSensitiveData = (Object.keys(DATA_LABELS) as RequestedData[]).find((kind) =>
+    forms.some(({ requestedData }) => requestedData === kind),
+  );
   if (mostSensitiveData && !isEstablishedSite(url)) {
     findings.push(checkBrandClaim(page, url, mostSensitiveData));
     if (mostSensitiveData === 'recoveryPhrase') findings.push(RECOVERY_PHRASE_FINDING);
@@ -51,8 +58,7 @@ export function evaluateForms(page: FormPage, url: ParsedUrl): Finding[] {
       findings.push(checkRecipient(chatBotUrl, url, DATA_LABELS[mostSensitiveData]));
     }
   }
-  for (const { fields, actionUrl } of page.forms) {
-    const requestedData = classifyFields(fields);
+  for (const { actionUrl, requestedData } of forms) {
     if (!requestedData || requestedData === 'username') continue;
     const label = DATA_LABELS[requestedData];
     findings.push(checkRecipient(actionUrl, url, label), checkEncryption(actionUrl, url, label));
