@@ -49,10 +49,18 @@ module.exports = defineConfig([
     },
   },
   {
-    files: SHIPPED_FILES,
+    files: SHIPPED_FILES.map((pattern) => pattern.replace('**', '**/*.{ts,tsx}')),
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['zod', '@hookform/resolvers/zod'].map((name) => ({
+          name,
+          message:
+            'Use zod/v3 and the standard-schema resolver. Zod 4 adds 0.6 MB of bytecode, with all its locales.',
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         { name: 'URL', message: 'The global URL does no IDNA on Hermes. Use src/core/url.' },
@@ -80,7 +88,10 @@ module.exports = defineConfig([
     files: ['src/core/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*', 'node:*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo', 'expo-*', 'node:*'] },
+      ],
     },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },

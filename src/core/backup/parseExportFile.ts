@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ParseSlicer } from '../ioc/file/ParseSlicer';
 import { isScanEvent } from '../model/history';
 import { formatNumber } from '../text/formatCount';
@@ -60,7 +60,7 @@ export async function parseExportFile(
 
   async function parseSection<Row extends { id: string }>(
     section: ExportSection,
-    schema: z.ZodType<Row>,
+    schema: z.ZodType<Row, z.ZodTypeDef, unknown>,
   ): Promise<Row[]> {
     // Each row replaces its source in the array, so that a large file is not in memory twice.
     const records = document[section];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseIndicator } from '../ioc/parseIndicator';
 import { hasWebScheme, parseUrlValue } from '../ioc/values/parseUrlValue';
 import {
@@ -45,11 +45,11 @@ type Shape<Model> = { [Key in keyof Required<Model>]: z.ZodType<Model[Key]> };
 const MAX_TIME = 8.64e15;
 
 const text = z.string();
-const count = z.int().min(0);
+const count = z.number().int().min(0);
 /** Ids become route segments. */
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const webLink = z.string().refine((link) => hasWebScheme(link) && parseUrl(link) !== null);
-export const timeSchema = z.int().min(0).max(MAX_TIME);
+export const timeSchema = z.number().int().min(0).max(MAX_TIME);
 
 export const feedSchema = z.object({
   id,

@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { ZodEffects } from 'zod/v3';
 import type { IocEntry } from '../../core/model/iocList';
 import { DUPLICATE_ENTRY_MESSAGE } from '../../services/ioc/entryEdits';
 import { convertToEntryInput, iocEntrySchema, type IocEntryInput } from '../../services/ioc/iocInputs';
@@ -29,7 +30,10 @@ export function useIocEntries(listId: string, filter: IocEntryFilter): UseInfini
 }
 
 /** The entry rules, plus a check against the other entries of the list. `editedEntry` is no duplicate of itself. */
-export function useEntrySchema(listId: string, editedEntry: IocEntry | null): typeof iocEntrySchema {
+export function useEntrySchema(
+  listId: string,
+  editedEntry: IocEntry | null,
+): ZodEffects<typeof iocEntrySchema> {
   const { iocLists } = useServices();
   return useMemo(
     () =>

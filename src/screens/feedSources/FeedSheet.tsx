@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -40,7 +40,7 @@ export function FeedSheet({ editedFeed, onAdded, onClose }: FeedSheetProps): Rea
   const refresh = useRefreshFeed();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { control, handleSubmit, formState, setFocus } = useForm({
-    resolver: zodResolver(feedSchema, undefined, { raw: true }),
+    resolver: standardSchemaResolver(feedSchema, undefined, { raw: true }),
     mode: 'onTouched',
     defaultValues: getDefaultValues(editedFeed),
   });

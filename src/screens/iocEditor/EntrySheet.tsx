@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -33,7 +33,7 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
   const deletion = useDeleteEntry();
   const [pendingWarning, setPendingWarning] = useState<string | null>(null);
   const { control, handleSubmit, formState, getValues, setValue, trigger } = useForm({
-    resolver: zodResolver(useEntrySchema(listId, editedEntry), undefined, { raw: true }),
+    resolver: standardSchemaResolver(useEntrySchema(listId, editedEntry), undefined, { raw: true }),
     mode: 'onChange',
     defaultValues: editedEntry ? convertToEntryInput(editedEntry) : EMPTY_INPUT,
   });

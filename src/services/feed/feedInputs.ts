@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FEED_FORMATS } from '../../core/model/ioc';
 import { normalizeUrl } from '../../core/url/normalizeUrl';
 import { isLocalFileUrl } from '../http/HttpClient';
@@ -16,7 +16,10 @@ export const feedSchema = z
       .transform((text, context) => {
         const url = /\s/.test(text) ? null : normalizeUrl(text);
         if (url && !isLocalFileUrl(url)) return url;
-        context.addIssue('Enter a web address, like https://example.com/feed.txt.');
+        context.addIssue({
+          code: 'custom',
+          message: 'Enter a web address, like https://example.com/feed.txt.',
+        });
         return z.NEVER;
       }),
     /** An empty name becomes the feed's host. */

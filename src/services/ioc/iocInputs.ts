@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MAX_NOTE_LENGTH } from '../../core/ioc/limits';
 import { parseIndicator } from '../../core/ioc/parseIndicator';
 import { IOC_TYPES } from '../../core/model/ioc';
@@ -11,9 +11,13 @@ export const MAX_LIST_NAME_LENGTH = 60;
 
 export const listNameSchema = z
   .string()
-  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
-  .min(1, 'Give the list a name.')
-  .max(MAX_LIST_NAME_LENGTH, `Use at most ${MAX_LIST_NAME_LENGTH} characters.`);
+  .transform((name) => name.replace(/\s+/g, ' ').trim())
+  .pipe(
+    z
+      .string()
+      .min(1, 'Give the list a name.')
+      .max(MAX_LIST_NAME_LENGTH, `Use at most ${MAX_LIST_NAME_LENGTH} characters.`),
+  );
 
 export const listFormSchema = z.object({ name: listNameSchema });
 

@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { APPEARANCES, SETTING_RANGES, type Settings } from '../../core/model/settings';
 import { getSettings, updateSettings } from '../../database/settingsRepository';
 import { parseInput } from '../ioc/iocInputs';
 import type { ServiceContext } from '../ServiceContext';
 
-function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodInt {
+function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {
   const message = `Choose a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
+  return z.number({ message }).int(message).min(min, message).max(max, message);
 }
 
 const settingsChangesSchema = z
