@@ -86,7 +86,8 @@ export class PageAnalyzer {
       evaluateForms({ ...content, assetUrls: page.assetUrls, resources: page.resources }, page.url),
     );
     // A page with headings or a logo of its own embeds a widget, such as a pay button.
-    if (content.identityTexts.length === 0) log.addFindings(evaluateFrames(resources, page.url));
+    const hasOwnContent = page.identityTexts.length > 0 || content.identityTexts.length > 0;
+    if (!hasOwnContent) log.addFindings(evaluateFrames(resources, page.url));
     if (page.hasSkippedTags || page.resources.hasOverflowed) log.addFindings([PARTIAL_ANALYSIS_FINDING]);
 
     const targets: IocTarget[] = [];
