@@ -33,6 +33,12 @@ test('a safe static result says that the page was not visited', () => {
   expect(summarizeResult(createDetails(), []).headline).toContain('wasn’t visited');
 });
 
+test('a safe static result with a medium finding names it, and says that the page was not visited', () => {
+  const details = createDetails({}, [{ ...PAGE_FINDING, severity: 'medium' }]);
+
+  expect(summarizeResult(details, []).headline).toMatch(/^It fakes a sign-in page\..*wasn’t visited/);
+});
+
 test('a safe full scan says that the page was checked', () => {
   const details = createDetails({ kind: 'dynamic', report: { finalUrl: 'https://a.test/' } });
 

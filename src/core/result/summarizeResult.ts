@@ -18,8 +18,10 @@ export interface ResultSummary {
 
 /** Says what was checked, because a Safe verdict covers no more than that. */
 function describeSafeResult({ scan, findings, hops }: ScanDetails, leadingFinding?: Finding): string {
-  if (leadingFinding?.severity === 'medium')
-    return `${leadingFinding.reason} No stronger warning signs were found.`;
+  if (leadingFinding?.severity === 'medium') {
+    const scope = scan.report?.finalUrl ? '' : ', but the page wasn’t visited';
+    return `${leadingFinding.reason} No stronger warning signs were found${scope}.`;
+  }
   const hasFinding = (ruleId: string): boolean => findings.some((finding) => finding.ruleId === ruleId);
   const addressResult = 'No warning signs were found in the address.';
   if (hasFinding('app-redirect')) return `${addressResult} It opens another app, which Pretap can’t check.`;
@@ -42,7 +44,7 @@ function createHeadline(details: ScanDetails, verdict: Verdict, leadingFinding?:
   if (verdict === 'suspicious') return `Be careful. ${reason}`;
   if (verdict === 'safe') return describeSafeResult(details, leadingFinding);
   if (details.scan.status !== 'failed') return 'Pretap is visiting the site so you don’t have to.';
-  return 'Pretap couldn’t check the page. Open it only if you trust the sender.';
+  return 'Pretap couldn’t check the page. Don’t enter passwords or card details there.';
 }
 
 function findDestinationUrl({ scan, findings, hops }: ScanDetails): string | undefined {
