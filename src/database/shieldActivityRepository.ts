@@ -1,16 +1,7 @@
-import { desc, eq, gte, lte, max } from 'drizzle-orm';
-import type { HistoryEvent } from '../core/model/history';
+import { gte, lte, max } from 'drizzle-orm';
 import type { DailyAppCounts, SeenLink } from '../core/model/shield';
 import type { Session } from './Database';
-import { historyEvents } from './schema/history';
-import { scans } from './schema/scans';
 import { shieldDailyCounts, shieldSeenLinks } from './schema/shield';
-
-export interface StoredWarning extends Pick<HistoryEvent, 'verdict' | 'at'> {
-  scanId: string;
-  normalizedUrl: string;
-  sourceApp: string | null;
-}
 
 export function listSeenLinks({ orm }: Session): Promise<SeenLink[]> {
   return orm.select().from(shieldSeenLinks);
@@ -53,21 +44,4 @@ export async function getLastCheckTime({ orm }: Session, now: number): Promise<n
     .from(shieldDailyCounts)
     .where(lte(lastCheckedAt, now));
   return row?.time ?? null;
-}
-
-/** Newest first. */
-export function listRecentWarnings({ orm }: Session, limit: number): Promise<StoredWarning[]> {
-  return orm
-    .select({
-      scanId: scans.id,
-      normalizedUrl: scans.normalizedUrl,
-      sourceApp: scans.sourceApp,
-      verdict: historyEvents.verdict,
-      at: historyEvents.at,
-    })
-    .from(historyEvents)
-    .innerJoin(scans, eq(scans.id, historyEvents.refId))
-    .where(eq(historyEvents.kind, 'shield_alert'))
-    .orderBy(desc(historyEvents.at))
-    .limit(limit);
 }

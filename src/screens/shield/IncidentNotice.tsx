@@ -6,7 +6,7 @@ import { useShieldActions } from '../../hooks/shield/useShieldActions';
 
 function describeIncidents({ droppedCount, failedCount, unsavedCount }: IncidentCounts): string[] {
   return [
-    droppedCount > 0 && `${formatCount(droppedCount, 'notification')} arrived too fast to be checked.`,
+    droppedCount > 0 && `${formatCount(droppedCount, 'notification')} couldn’t be checked.`,
     failedCount > 0 && `${formatCount(failedCount, 'link')} couldn’t be fully checked.`,
     unsavedCount > 0 &&
       `${formatCount(unsavedCount, 'result')} couldn’t be saved. Your phone may be out of storage.`,
@@ -22,7 +22,7 @@ export function IncidentNotice({ incidents }: { incidents: IncidentCounts }): Re
       tone="suspicious"
       icon="warning"
       title="The shield missed something"
-      message={`${sentences.join(' ')} Scan any recent link on Home before you open it.`}
+      message={`${sentences.join(' ')} Before you open a recent link, paste it on the Home tab.`}
       action={{ label: 'Got it', onPress: dismissIncidents }}
     />
   );

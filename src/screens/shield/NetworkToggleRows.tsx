@@ -12,7 +12,7 @@ export function NetworkToggleRows({ config }: { config: ShieldConfig }): ReactEl
       <ToggleRow
         icon="link"
         title="Check short links"
-        subtitle="Asks services like bit.ly where a link leads. They see the request."
+        subtitle="Links like bit.ly can hide a scam. Pretap asks that service where they lead, so it sees a visit."
         isOn={config.expandShortLinks}
         onChange={actions.setExpandShortLinks}
       />

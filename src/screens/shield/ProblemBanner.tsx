@@ -30,13 +30,14 @@ const PROBLEMS: Partial<Record<ShieldState, Problem>> = {
   },
   disconnected: {
     title: 'Android disconnected the shield',
-    message: 'Pretap is trying to reconnect. If this stays, switch its notification access off and on again.',
+    message: 'Pretap is trying to reconnect. If it can’t, switch its notification access off and on again.',
     actionLabel: 'Open access settings',
     actionName: 'openAccessSettings',
   },
   alertsBlocked: {
     title: 'Pretap’s notifications are off',
-    message: 'Risky links are listed here and in History, but you won’t hear about them in time.',
+    message:
+      'You won’t hear about risky links in time. If Android’s settings open, tap Notifications and switch them on.',
     actionLabel: 'Allow warnings',
     actionName: 'requestAlertPermission',
   },

@@ -30,7 +30,7 @@ export function SetupSection({ overview }: { overview: ShieldOverview }): ReactE
         <PermissionRow
           icon="notifications"
           title="Warnings"
-          subtitle="They never show the message."
+          subtitle="Lets Pretap notify you."
           isGranted={canPresentAlerts}
           onPress={canPresentAlerts ? actions.openAppSettings : actions.requestAlertPermission}
         />

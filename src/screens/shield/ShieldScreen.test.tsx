@@ -89,6 +89,35 @@ describe('with the shield on', () => {
     expect(getSource().filter.enabled).toBe(false);
   });
 
+  test('a shield that was switched off offers to turn on again', async () => {
+    await postMessage(getDevice(), 'https://recipes.example/soup');
+    await getDevice().services.shield.setEnabled(false);
+    await openShieldTab();
+
+    await press('Turn on the shield');
+
+    expect(await screen.findByText('Last link checked just now')).toBeOnTheScreen();
+  });
+
+  test('a latest warning opens its result', async () => {
+    await postMessage(getDevice(), IP_LINK);
+    await openShieldTab();
+    await screen.findByText('Latest warnings');
+
+    await press(/^203\.0\.113\.7, Suspicious/);
+
+    expect(await screen.findByText('Found in Messages')).toBeOnTheScreen();
+  });
+
+  test('a trusted site shows its whole host, in ASCII', async () => {
+    await getDevice().services.shield.trustedHosts.trustHost(normalizeUrl('staff.bücher.example'), []);
+    await renderApp(getDevice());
+
+    await navigateTo('/shield/trusted');
+
+    expect(await screen.findByText('staff.xn--bcher-kva.example')).toBeOnTheScreen();
+  });
+
   test('the chart counts links as they arrive', async () => {
     await openShieldTab();
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { useShieldActivity } from '../../hooks/shield/useShieldActivity';
+import { useRecentWarnings, useShieldActivity } from '../../hooks/shield/useShieldActivity';
 import { useShieldOverview } from '../../hooks/shield/useShieldOverview';
 import { AppsSection } from './AppsSection';
 import { IncidentNotice } from './IncidentNotice';
@@ -16,10 +16,11 @@ const HEADER = { title: 'Shield', subtitle: 'Warns you about risky links in noti
 export function ShieldScreen(): ReactElement {
   const overviewQuery = useShieldOverview();
   const activityQuery = useShieldActivity();
+  const warningsQuery = useRecentWarnings();
   const overview = overviewQuery.data;
 
   // The state and its toggle still show if the activity cannot be read.
-  if (!overview || activityQuery.isPending) {
+  if (!overview || activityQuery.isPending || warningsQuery.isPending) {
     return (
       <ScrollScreen {...HEADER}>
         <QueryFallback query={overviewQuery} />
@@ -37,7 +38,7 @@ export function ShieldScreen(): ReactElement {
     <ScrollScreen {...HEADER} hasOverlap>
       <StatusCard overview={overview} activity={activityQuery.data} />
       <IncidentNotice incidents={overview.incidents} />
-      <RecentWarningsSection warnings={activityQuery.data?.recentWarnings ?? []} />
+      <RecentWarningsSection entries={warningsQuery.data ?? []} />
       <SetupSection overview={overview} />
       <AppsSection />
       <TrustedSitesSection />

@@ -47,26 +47,28 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {state === 'on' && lastCheckedAt !== null
-              ? `Last check ${lowercaseInitial(formatRelativeTime(lastCheckedAt, now))}`
+              ? `Last link checked ${lowercaseInitial(formatRelativeTime(lastCheckedAt, now))}`
               : subtitle}
           </AppText>
         </View>
         <Toggle label="Shield" isOn={config.enabled} onChange={setEnabled} />
       </View>
       <ProblemBanner state={state} />
-      {activity && (state === 'on' || hasCheckedLinks) && <WeekChart week={activity.week} />}
       {state === 'off' && !hasCheckedLinks && (
         <>
           <WarningPreview />
           <AppText color="secondaryText">
             Get a warning the moment a risky link arrives, even while Pretap is closed.
           </AppText>
-          <Button
-            label={isAccessGranted ? 'Turn on the shield' : 'Set up the shield'}
-            onPress={() => setEnabled(true)}
-          />
         </>
       )}
+      {state === 'off' && (
+        <Button
+          label={isAccessGranted ? 'Turn on the shield' : 'Set up the shield'}
+          onPress={() => setEnabled(true)}
+        />
+      )}
+      {activity && (state === 'on' || hasCheckedLinks) && <WeekChart week={activity.week} />}
     </Card>
   );
 }

@@ -34,8 +34,8 @@ export function AccessStep(): ReactElement {
       </Card>
       <Notice
         icon="lock-closed"
-        title="Expect a stern warning"
-        message="Android says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can undo this any time."
+        title="Android’s wording may sound alarming"
+        message="It says the app can read, dismiss and reply to all your notifications. Pretap only looks for links, and you can undo this any time."
       />
     </SetupStep>
   );

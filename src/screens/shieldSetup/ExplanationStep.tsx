@@ -25,12 +25,12 @@ export function ExplanationStep({ config }: { config: ShieldConfig }): ReactElem
         <ListRow
           icon="lock-closed"
           title="What it keeps"
-          subtitle="Risky links and the app they came from. Safe links are only counted. Never your messages."
+          subtitle="Never your messages. Only risky links and the app they came from. Safe links are just counted."
         />
         <ListRow
           icon="globe"
           title="What it contacts"
-          subtitle="A risky link’s site, for a closer look. That site sees a visit from your internet address."
+          subtitle="After a warning, it follows up by visiting the link. That site sees your internet address."
         />
       </RowCard>
       <RowCard>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { HostText } from '../../components/HostText';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -10,7 +9,6 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import type { TrustedHost } from '../../core/model/shield';
 import { formatDay } from '../../core/text/formatTime';
 import { lowercaseInitial } from '../../core/text/lowercaseInitial';
-import { parseUrl } from '../../core/url/parseUrl';
 import { useRemoveTrustedHost, useTrustedHosts } from '../../hooks/shield/useTrustedHosts';
 import { useNow } from '../../hooks/useNow';
 
@@ -38,29 +36,24 @@ function HostList({ hosts }: { hosts: TrustedHost[] }): ReactElement {
   return (
     <>
       <RowCard>
-        {hosts.map((trustedHost) => {
-          const { host, createdAt } = trustedHost;
-          const url = parseUrl(`https://${host}/`);
-          // A lookalike's Unicode form cannot be told from the real name, so its ASCII form shows too.
-          const asciiHostLine = url?.unicodeHostname === host ? '' : `${host}\n`;
-          return (
-            <ListRow
-              key={host}
-              icon="globe"
-              title={url ? <HostText url={url} /> : host}
-              subtitle={`${asciiHostLine}Added ${lowercaseInitial(formatDay(createdAt, now))}`}
-              control={
-                <IconButton
-                  icon="trash-outline"
-                  label={`Stop trusting ${host}`}
-                  onPress={() => removeHost.mutate(trustedHost)}
-                />
-              }
-            />
-          );
-        })}
+        {/* The whole host in ASCII: trust is exact, and a lookalike's Unicode form reads as the real name. */}
+        {hosts.map(({ host, createdAt }) => (
+          <ListRow
+            key={host}
+            icon="globe"
+            title={host}
+            subtitle={`Added ${lowercaseInitial(formatDay(createdAt, now))}`}
+            control={
+              <IconButton
+                icon="trash-outline"
+                label={`Stop trusting ${host}`}
+                onPress={() => removeHost.mutate({ host, createdAt })}
+              />
+            }
+          />
+        ))}
       </RowCard>
-      <Notice message="The shield stays quiet about these exact addresses. It still warns if one is on your lists of known-bad sites, or if a risky link is tucked inside." />
+      <Notice message="The shield stays quiet about these exact addresses. It still warns if one is on your lists of known-bad sites, or if a link there carries another risky link." />
     </>
   );
 }

@@ -6,28 +6,17 @@ import {
   type WeekActivity,
 } from '../../core/shield/weekActivity';
 import { getShieldConfig } from '../../database/shieldRepository';
-import {
-  getLastCheckTime,
-  listDailyCounts,
-  listRecentWarnings,
-  type StoredWarning,
-} from '../../database/shieldActivityRepository';
+import { getLastCheckTime, listDailyCounts } from '../../database/shieldActivityRepository';
 import type { InstalledApp } from '../../platform/AppDirectory';
 import type { ServiceContext } from '../ServiceContext';
 import { getAppLabel } from './getAppLabel';
 
-const RECENT_WARNING_COUNT = 3;
 /** Listing the installed apps is slow, and the screens ask again after every database write. */
 const INSTALLED_APPS_CACHE_MS = 60_000;
-
-export interface RecentWarning extends StoredWarning {
-  appLabel: string | null;
-}
 
 export interface ShieldActivity {
   week: WeekActivity;
   lastCheckedAt: number | null;
-  recentWarnings: RecentWarning[];
 }
 
 /** The counts are those of the last seven days. */
@@ -41,21 +30,14 @@ export class ShieldActivityService {
 
   constructor(private readonly context: ServiceContext) {}
 
-  async getActivity(): Promise<ShieldActivity> {
-    const { database, clock, appDirectory } = this.context;
-    const now = clock.now();
-    const { week, lastCheckedAt, warnings } = await database.read(async (session) => ({
-      week: summarizeWeek(await listDailyCounts(session, getFirstDayOfWeek(now)), now),
-      lastCheckedAt: await getLastCheckTime(session, clock.now()),
-      warnings: await listRecentWarnings(session, RECENT_WARNING_COUNT),
-    }));
-    const recentWarnings = await Promise.all(
-      warnings.map(async (warning) => ({
-        ...warning,
-        appLabel: warning.sourceApp && (await getAppLabel(appDirectory, warning.sourceApp)),
-      })),
-    );
-    return { week, lastCheckedAt, recentWarnings };
+  getActivity(): Promise<ShieldActivity> {
+    return this.context.database.read(async (session) => {
+      const now = this.context.clock.now();
+      return {
+        week: summarizeWeek(await listDailyCounts(session, getFirstDayOfWeek(now)), now),
+        lastCheckedAt: await getLastCheckTime(session, now),
+      };
+    });
   }
 
   /**

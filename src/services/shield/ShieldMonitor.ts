@@ -70,9 +70,10 @@ export class ShieldMonitor {
 
   /** Nothing can be stored, so the alert repeats at most once per process, and only if it was dismissed. */
   async reportStartFailure(): Promise<void> {
-    const { alertPresenter } = this.context;
-    if (this.hasReportedStartFailure || (await alertPresenter.isAlertDisplayed(START_FAILURE_ALERT_ID)))
-      return;
+    const { alertPresenter, notificationSource } = this.context;
+    // The task also runs with the shield off. Its configuration is unreadable, so access stands in for it.
+    if (this.hasReportedStartFailure || !notificationSource.isAccessGranted()) return;
+    if (await alertPresenter.isAlertDisplayed(START_FAILURE_ALERT_ID)) return;
     const alert = { id: START_FAILURE_ALERT_ID, ...START_FAILURE_ALERT_TEXT, isSilent: false, scanId: null };
     await alertPresenter.presentAlert(alert);
     this.hasReportedStartFailure = true;

@@ -16,6 +16,11 @@ const getOverview = () => device.services.shield.getOverview();
 const getState = async () => (await getOverview()).state;
 const runBackgroundTask = () => device.services.startup.runBackgroundTask();
 
+function restartWithDamagedDatabase() {
+  device.restartProcess();
+  writeFileSync(device.databasePath, 'This is not a SQLite file. '.repeat(100));
+}
+
 describe('a fresh install', () => {
   beforeEach(() => device.services.startup.startApp());
 
@@ -28,6 +33,15 @@ describe('a fresh install', () => {
     source.isSupported = false;
 
     expect(await getState()).toBe('unavailable');
+  });
+
+  test('posts no status alert if its database cannot be opened', async () => {
+    presenter.permission = 'granted';
+    restartWithDamagedDatabase();
+
+    await runBackgroundTask();
+
+    expect(presenter.presentedAlerts).toEqual([]);
   });
 
   test('switched on without access needs access, also after a restart', async () => {
@@ -83,8 +97,7 @@ describe('a working shield', () => {
 
   describe('whose database cannot be opened', () => {
     beforeEach(async () => {
-      device.restartProcess();
-      writeFileSync(device.databasePath, 'This is not a SQLite file. '.repeat(100));
+      restartWithDamagedDatabase();
       await runBackgroundTask();
     });
 

@@ -20,7 +20,7 @@ function describeFollowUp(state: FollowUpState): FollowUpText {
         icon: state.requirement === 'wifi' ? 'wifi' : 'cloud-offline',
         tone: 'neutral',
         title: `Waiting for ${state.requirement === 'wifi' ? 'Wi-Fi' : 'a connection'}`,
-        subtitle: 'The follow-up will start by itself.',
+        subtitle: 'Pretap will then take a closer look by itself.',
       };
     case 'queued':
       return { icon: 'time', title: 'Follow-up starts soon', subtitle: 'Pretap will take a closer look.' };
@@ -37,7 +37,7 @@ function describeFollowUp(state: FollowUpState): FollowUpText {
       return {
         icon: 'checkmark-done',
         title: 'Follow-up is done',
-        subtitle: state.explanation ?? 'Visited without running the page’s scripts.',
+        subtitle: state.explanation ?? 'Pretap took a closer look. The warning still stands.',
       };
     case 'notVisited':
       return { icon: 'hand-left', tone: 'neutral', title: 'Not visited', subtitle: state.explanation };

@@ -37,21 +37,19 @@ export function ShieldSection({ result }: { result: ScanWithChildren }): ReactEl
     <>
       <RowCard>
         <SourceRow scan={result.scan} findings={findings} />
-        {followUp && <FollowUpRow followUp={followUp} />}
         <View style={styles.advice}>
           <View style={styles.adviceTexts}>
             <AppText role="heading" variant="bodyStrong">
               What to do now
             </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {getImmediateAdvice(findings)}
-            </AppText>
+            <AppText>{getImmediateAdvice(findings)}</AppText>
           </View>
           <ButtonRow>
             <Button label="I already opened it" variant="secondary" onPress={() => setIsSheetVisible(true)} />
             {canTrust && <TrustButton url={url} findings={findings} />}
           </ButtonRow>
         </View>
+        {followUp && <FollowUpRow followUp={followUp} />}
       </RowCard>
       <AlreadyOpenedSheet
         isVisible={isSheetVisible}
@@ -79,5 +77,5 @@ function SourceRow({ scan, findings }: { scan: Scan; findings: Finding[] }): Rea
 
 const styles = StyleSheet.create({
   advice: { gap: spacing.md, padding: spacing.md },
-  adviceTexts: { paddingHorizontal: spacing.xs },
+  adviceTexts: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -37,7 +37,7 @@ export function TrustButton({ url, findings }: TrustButtonProps): ReactElement {
       />
       <ConfirmDialog
         isVisible={isDialogVisible}
-        icon="ribbon"
+        icon="notifications-off"
         tone={brand ? 'malicious' : 'suspicious'}
         title="Trust this site?"
         message={`The shield will stop warning about ${url.hostname}. Never do this because a message tells you to.`}
