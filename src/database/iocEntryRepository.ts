@@ -1,7 +1,8 @@
-import { and, asc, desc, eq, getTableColumns, gt, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, gte, lt, or, type SQL } from 'drizzle-orm';
 import { getMatchKey } from '../core/ioc/matching/matchKeys';
 import type { Indicator, IocType } from '../core/model/ioc';
 import type { IocEntry } from '../core/model/iocList';
+import { containsText } from './containsText';
 import type { Session } from './Database';
 import { iocEntries } from './schema/ioc';
 
@@ -153,8 +154,9 @@ export async function searchIocEntries(
 }
 
 function buildFilterCondition({ searchText, type }: IocEntryFilter): SQL | undefined {
-  const containsText = [iocEntries.value, iocEntries.note].map(
-    (column) => sql`instr(lower(${column}), lower(${searchText})) > 0`,
+  const hasSearchText = or(
+    containsText(iocEntries.value, searchText),
+    containsText(iocEntries.note, searchText),
   );
-  return and(type ? eq(iocEntries.type, type) : undefined, searchText ? or(...containsText) : undefined);
+  return and(type ? eq(iocEntries.type, type) : undefined, searchText ? hasSearchText : undefined);
 }

@@ -14,3 +14,7 @@ export const MAX_REGEX_LENGTH = 200;
 export const MAX_REGEX_COUNT = 50;
 /** In re2js instructions. Length alone does not bound the cost: `.{999}` has 6 characters and 1,001 instructions. */
 export const MAX_REGEX_PROGRAM_SIZE = 150;
+/** The most (URL length × program size) for one search, which cannot be interrupted once it has started. */
+export const MAX_REGEX_STEP_COUNT = 100_000;
+/** No search starts after those of one lookup have taken this long. */
+export const REGEX_TIME_BUDGET_MS = 100;

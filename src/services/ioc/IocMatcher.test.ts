@@ -1,4 +1,5 @@
 import { TestDevice } from '../../../test/support/TestDevice';
+import { REGEX_TIME_BUDGET_MS } from '../../core/ioc/limits';
 import { parseUrl } from '../../core/url/parseUrl';
 import { FIND_CANDIDATES_SQL } from '../../database/iocMatchRepository';
 import { IocMatcher } from './IocMatcher';
@@ -122,6 +123,66 @@ test('a regex that backtracks exponentially elsewhere finishes', async () => {
   await createList('regex', '(a+)+x$');
 
   expect(await findFindings(`https://a.test/${'a'.repeat(5000)}`)).toEqual([]);
+});
+
+describe('regex limits', () => {
+  const PADDING = 'a'.repeat(19_000);
+
+  /** Every search appears to use up the time budget. */
+  function simulateSlowSearches() {
+    let time = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (time += REGEX_TIME_BUDGET_MS));
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a link padded past the step limit is Suspicious, and the finding names the regex', async () => {
+    await createList('regex', 'login-\\d+\\.test');
+
+    expect(await findFindings(`https://login-1.test/#${PADDING}`)).toMatchObject([
+      {
+        ruleId: 'ioc-regex-skipped',
+        minimumVerdict: 'suspicious',
+        detail: expect.stringContaining('login-\\d+\\.test in “Mine”'),
+      },
+    ]);
+  });
+
+  test('a long link without a regex’s literals has no finding', async () => {
+    await createList('regex', 'login-\\d+\\.test');
+
+    expect(await findFindings(`https://good.test/#${PADDING}`)).toEqual([]);
+  });
+
+  test('a padded link still matches a domain entry', async () => {
+    await createList('regex', 'bad\\.test');
+    await createList('domain', 'bad.test');
+
+    const findings = await findFindings(`https://bad.test/#${PADDING}`);
+
+    expect(findings.map(({ ruleId }) => ruleId)).toEqual(['ioc-match', 'ioc-regex-skipped']);
+  });
+
+  test('past the time budget, a short link gets a finding that leaves its verdict alone', async () => {
+    await createList('regex', '\\d{5}');
+    await createList('regex', '\\d{6}');
+    simulateSlowSearches();
+
+    const findings = await findFindings('https://good.test/');
+
+    expect(findings).toMatchObject([{ ruleId: 'ioc-regex-skipped', severity: 'info' }]);
+    expect(findings[0].minimumVerdict).toBeUndefined();
+  });
+
+  test('a long script URL that is left out does not raise the verdict', async () => {
+    await createList('regex', '\\d{9}');
+
+    const findings = await matcher.findIocFindings([
+      { url: parseUrl(`https://cdn.test/${PADDING}`), location: 'script' },
+    ]);
+
+    expect(findings).toMatchObject([{ ruleId: 'ioc-regex-skipped', severity: 'info' }]);
+  });
 });
 
 test('matching probes the match key index and scans no entries', async () => {

@@ -1,11 +1,13 @@
-import type { RE2JS } from 're2js';
-import { TimeSlicer } from '../../core/async/TimeSlicer';
-import { compileIndicatorRegex } from '../../core/ioc/compileIndicatorRegex';
-import { createIocFinding } from '../../core/ioc/matching/createIocFinding';
+import { createIocFinding, createSkippedRegexFinding } from '../../core/ioc/matching/createIocFinding';
 import { listLookupKeys } from '../../core/ioc/matching/matchKeys';
-import type { Finding, IocMatchLocation } from '../../core/model/finding';
+import { RegexMatcher } from '../../core/ioc/matching/RegexMatcher';
+import type { Finding, IocMatch, IocMatchLocation } from '../../core/model/finding';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
-import { findMatchCandidates, hasEnabledEntries } from '../../database/iocMatchRepository';
+import {
+  findMatchCandidates,
+  hasEnabledEntries,
+  type MatchCandidate,
+} from '../../database/iocMatchRepository';
 import type { ServiceContext } from '../ServiceContext';
 
 export interface IocTarget {
@@ -13,53 +15,59 @@ export interface IocTarget {
   location: IocMatchLocation;
 }
 
+/** Up to this length, a skipped regex is due to a slow phone or slow regexes, and says nothing about the link. */
+const MAX_UNPADDED_URL_LENGTH = 500;
+/** Ordinary pages have hundreds of long resource URLs, so only these locations count as padded. */
+const NAVIGATION_LOCATIONS: IocMatchLocation[] = ['link', 'embedded', 'redirect'];
+
 export class IocMatcher {
-  private regexesByPattern = new Map<string, RE2JS>();
+  private readonly regexMatcher = new RegexMatcher();
 
   constructor(private readonly context: ServiceContext) {}
 
-  /** One high finding, forcing Malicious, for each enabled entry, about the first target that it matches. */
+  /**
+   * One finding of the category `ioc`, forcing Malicious, for each enabled entry, about the first target that
+   * it matches. If a limit left regexes out, a last finding of another category says so.
+   */
   async findIocFindings(targets: IocTarget[]): Promise<Finding[]> {
-    const targetsByKey = new Map<string, IocTarget>();
+    const indexesByKey = new Map<string, number>();
     const candidates = await this.context.database.read(async (session) => {
       if (targets.length === 0 || !(await hasEnabledEntries(session))) return [];
-      for (const target of targets) {
-        for (const key of listLookupKeys(target.url))
-          if (!targetsByKey.has(key)) targetsByKey.set(key, target);
+      for (const [index, { url }] of targets.entries()) {
+        for (const key of listLookupKeys(url)) if (!indexesByKey.has(key)) indexesByKey.set(key, index);
       }
-      return findMatchCandidates(session, [...targetsByKey.keys()]);
+      return findMatchCandidates(session, [...indexesByKey.keys()]);
     });
-    const patterns = candidates
-      .filter(({ entryType }) => entryType === 'regex')
-      .map(({ entryValue }) => entryValue);
-    const targetsByPattern = await this.matchPatterns(new Set(patterns), targets);
+    const regexCandidates = candidates.filter(({ entryType }) => entryType === 'regex');
+    const { matchedIndexes, skippedIndexes } = await this.regexMatcher.matchPatterns(
+      regexCandidates.map(({ entryValue }) => entryValue),
+      targets.map(({ url }) => url.href),
+    );
 
-    const matches = candidates.flatMap(({ matchKey, ...entry }) => {
-      const target =
-        entry.entryType === 'regex' ? targetsByPattern.get(entry.entryValue) : targetsByKey.get(matchKey);
-      return target ? [{ entry, target }] : [];
-    });
-    return matches
-      .sort((first, second) => targets.indexOf(first.target) - targets.indexOf(second.target))
-      .map(({ entry, target }) => createIocFinding({ ...entry, location: target.location }, target.url.href));
+    const findings = pairWithTargets(candidates, targets, ({ entryType, entryValue, matchKey }) =>
+      entryType === 'regex' ? matchedIndexes.get(entryValue) : indexesByKey.get(matchKey),
+    ).map(({ match, href }) => createIocFinding(match, href));
+    const [skip] = pairWithTargets(regexCandidates, targets, ({ entryValue }) =>
+      skippedIndexes.get(entryValue),
+    );
+    if (!skip) return findings;
+    const canBePadded = targets.some(
+      ({ url, location }) =>
+        NAVIGATION_LOCATIONS.includes(location) && url.href.length > MAX_UNPADDED_URL_LENGTH,
+    );
+    return [...findings, createSkippedRegexFinding(skip.match, skippedIndexes.size, skip.href, canBePadded)];
   }
+}
 
-  /** Maps each pattern to the first target that it matches. Only `patterns` stay compiled afterwards. */
-  private async matchPatterns(patterns: Set<string>, targets: IocTarget[]): Promise<Map<string, IocTarget>> {
-    const targetsByPattern = new Map<string, IocTarget>();
-    const regexesByPattern = new Map<string, RE2JS>();
-    const slicer = new TimeSlicer();
-    for (const pattern of patterns) {
-      const regex = this.regexesByPattern.get(pattern) ?? compileIndicatorRegex(pattern);
-      regexesByPattern.set(pattern, regex);
-      for (const target of targets) {
-        if (slicer.isYieldDue()) await slicer.yieldNow();
-        if (!regex.test(target.url.href)) continue;
-        targetsByPattern.set(pattern, target);
-        break;
-      }
-    }
-    this.regexesByPattern = regexesByPattern;
-    return targetsByPattern;
-  }
+/** The candidates that have a target, in target order. */
+function pairWithTargets(
+  candidates: MatchCandidate[],
+  targets: IocTarget[],
+  getTargetIndex: (candidate: MatchCandidate) => number | undefined,
+): { match: IocMatch; href: string }[] {
+  return targets.flatMap(({ url, location }, index) =>
+    candidates
+      .filter((candidate) => getTargetIndex(candidate) === index)
+      .map(({ matchKey: _matchKey, ...entry }) => ({ match: { ...entry, location }, href: url.href })),
+  );
 }

@@ -28,3 +28,27 @@ export function createIocFinding(iocMatch: IocMatch, url: string): Finding {
     evidence: { url, iocMatch },
   };
 }
+
+/**
+ * Says that `skippedCount` regexes, `firstSkip` among them, were not run on `url`. If `canBePadded`, it forces
+ * Suspicious, or padding a link would evade every regex. Its category is not `ioc`, which means a match.
+ */
+export function createSkippedRegexFinding(
+  firstSkip: IocMatch,
+  skippedCount: number,
+  url: string,
+  canBePadded: boolean,
+): Finding {
+  const others = skippedCount > 1 ? ` and ${skippedCount - 1} more` : '';
+  const cause = canBePadded ? 'is too long to check' : 'wasn’t checked in time';
+  return {
+    category: 'structure',
+    ruleId: 'ioc-regex-skipped',
+    severity: canBePadded ? 'medium' : 'info',
+    ...(canBePadded && { minimumVerdict: 'suspicious' }),
+    title: 'Not checked against all your regexes',
+    detail: `${SUBJECTS[firstSkip.location]} ${cause} against ${firstSkip.entryValue} in “${firstSkip.listName}”${others}. Your domains, URLs and IP addresses were all checked.`,
+    reason: 'This link couldn’t be fully checked against your lists.',
+    evidence: { url },
+  };
+}
