@@ -1,14 +1,25 @@
 import { getBrands } from '../data/brands';
 import { isPopularDomain } from '../data/popularDomains';
+import { removeWwwLabel } from '../data/removeWwwLabel';
 import { isSharedHost, isUserContentHost } from '../data/sharedHosts';
 import { isShortener } from '../data/shorteners';
 import type { Indicator } from '../model/ioc';
+import { isPrivateAddress } from '../url/hosts';
 import { compileIndicatorRegex } from './compileIndicatorRegex';
 import { getIndicatorKey } from './getIndicatorKey';
 import { getHomePageUrl } from './values/getHomePageUrl';
 
 /** A range with a shorter prefix is larger than a whole provider's network. */
 const MIN_PREFIX_LENGTHS = { ipv4: 9, ipv6: 20 };
+const FRAGMENT_ROUTE_PATTERN = /#[!/]/;
+/** A report lists a kit's path as `/login/`, which is also how a regex is written. */
+const ORDINARY_URLS = [
+  'account/login',
+  'admin/signin.php',
+  'downloads/index.html',
+  'search?q=news',
+  'wp-content/uploads/image.png',
+].map((path) => `https://example.com/${path}`);
 
 function getDomainWarning(domain: string): string | null {
   const url = getHomePageUrl(domain);
@@ -20,19 +31,26 @@ function getDomainWarning(domain: string): string | null {
   return isUserContentHost(url) ? null : `This would flag part of ${registrableDomain}, a popular site.`;
 }
 
-/** A URL entry covers one page, so only a home page is reason to ask. */
+/** A URL entry covers one page but ignores its fragment, so a home page or a `#/route` is reason to ask. */
 function getUrlWarning(indicator: Indicator): string | null {
   const key = getIndicatorKey(indicator);
-  const domain = key.startsWith('www.') ? key.slice('www.'.length) : key;
-  return isPopularDomain(domain) ? `This would flag the home page of ${domain}, a popular site.` : null;
+  const isHomePage = !key.includes('/') && !key.includes('?');
+  if (!isHomePage && !FRAGMENT_ROUTE_PATTERN.test(indicator.value)) return null;
+  const domain = removeWwwLabel(key.replace(/[/?].*/, ''));
+  if (getDomainWarning(domain) === null) return null;
+  return isHomePage
+    ? `This would flag the home page of ${domain}, a popular site.`
+    : `This would flag other pages of ${domain} too, because the part after “#” is ignored.`;
 }
 
 function getIpWarning(value: string): string | null {
   const slashIndex = value.indexOf('/');
   if (slashIndex === -1) return null;
   const minPrefixLength = MIN_PREFIX_LENGTHS[value.includes(':') ? 'ipv6' : 'ipv4'];
-  return Number(value.slice(slashIndex + 1)) < minPrefixLength
-    ? 'This range covers millions of addresses.'
+  if (Number(value.slice(slashIndex + 1)) < minPrefixLength)
+    return 'This range covers millions of addresses.';
+  return isPrivateAddress(value.slice(0, slashIndex))
+    ? 'This range is private, so it can cover your router and other local devices.'
     : null;
 }
 
@@ -42,7 +60,9 @@ function getRegexWarning(pattern: string): string | null {
   const brand = getBrands().find(
     ({ domain }) => regex.test(`https://${domain}/`) || regex.test(`https://www.${domain}/`),
   );
-  return brand ? `This regex would flag ${brand.domain}, a popular site.` : null;
+  if (brand) return `This regex would flag ${brand.domain}, a popular site.`;
+  const ordinaryUrl = ORDINARY_URLS.find((url) => regex.test(url));
+  return ordinaryUrl ? `This regex would flag ordinary links, such as ${ordinaryUrl}.` : null;
 }
 
 /** Why a valid indicator would flag ordinary links too, in the user's words. Null if there is no sign that it would. */

@@ -2,7 +2,7 @@ import type { IocFile } from '../../core/ioc/IocFile';
 import { IocFileError } from '../../core/ioc/IocFileError';
 import { MAX_FEED_ENTRY_COUNT } from '../../core/ioc/limits';
 import { parseIocFile } from '../../core/ioc/parseIocFile';
-import type { FeedSource } from '../../core/model/iocList';
+import type { FeedSource, IocList } from '../../core/model/iocList';
 import type { Session } from '../../database/Database';
 import { getFeed, getFeedByRefreshId, updateFeed, type FeedWithList } from '../../database/feedRepository';
 import { getSettings } from '../../database/settingsRepository';
@@ -31,6 +31,18 @@ export type RefreshOutcome = 'replaced' | 'unchanged' | 'failed' | 'cancelled';
 const MAX_REPORTED_WARNING_COUNT = 3;
 const PROGRESS_INTERVAL_MS = 100;
 const NO_ENTRIES_MESSAGE = 'The feed had no usable entries. Check its address and format.';
+const ERROR_TEXT_MESSAGE = 'The server sent a short message instead of the list. Check the feed’s address.';
+const MAX_ERROR_TEXT_ENTRY_COUNT = 3;
+
+/** A text such as "Rate limit exceeded", with a link on its next line, must not replace a longer list. */
+function isErrorText({ format, entries, skippedCount }: IocFile, list: IocList): boolean {
+  const isMostlyProse = format === 'plain' && skippedCount >= entries.length;
+  return (
+    isMostlyProse &&
+    entries.length <= MAX_ERROR_TEXT_ENTRY_COUNT &&
+    list.entryCount > MAX_ERROR_TEXT_ENTRY_COUNT
+  );
+}
 
 /** A parser message with a quotation can quote the body, in which a server may echo the URL's API key. */
 function describeRefreshError(error: unknown): string {
@@ -85,6 +97,7 @@ export class FeedRefresh {
     const download = await this.download(feed);
     if (!download) return this.finish('unchanged', recordUnchanged);
     const file = await this.parse(feed, download);
+    if (isErrorText(file, list)) throw new UserFacingError(ERROR_TEXT_MESSAGE);
     const generationId = await stageEntries(this.context, list.id, file.entries, this.startPhase('saving'));
     const { format, duplicateCount, skippedCount, warningCount, warnings } = file;
     const warnedValues = warnings.slice(0, MAX_REPORTED_WARNING_COUNT).map(({ value }) => value);

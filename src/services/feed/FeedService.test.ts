@@ -191,6 +191,15 @@ describe('a failed refresh keeps the old entries', () => {
   });
 });
 
+test('an error text with a link does not replace the entries', async () => {
+  await refreshFrom(respondWithText(createDomainLines(10)));
+
+  await refreshFrom(respondWithText('Rate limit exceeded. See\nhttps://feed.test/pricing'));
+
+  expect((await getFeed()).lastError).toMatch(/short message instead of the list/);
+  expect(await listEntryValues(device, listId)).toHaveLength(10);
+});
+
 describe('the ETag', () => {
   const respondWithEtag = (request, response) =>
     request.headers['if-none-match'] === '"v1"'

@@ -11,6 +11,8 @@ import type { FieldLayout } from './fieldLayout';
 
 const FALSE_PATTERN = /^(?:false|0|no)$/i;
 const TRUE_PATTERN = /^(?:true|1|yes)$/i;
+const HARMLESS_STATUS_PATTERN =
+  /^(?:allow(?:ed)?|(?:allow|white)list(?:ed)?|benign|clean|harmless|legitimate|safe|false[ _-]?positive)$/i;
 /** What feeds write in place of a note. */
 const EMPTY_NOTES = new Set(['', '-', 'None', 'null', 'N/A', 'Other', 'Unknown malware']);
 
@@ -34,6 +36,16 @@ function isExcludedByFlags(fields: unknown[], layout: FieldLayout): boolean {
     FALSE_PATTERN.test(getFieldText(fields, layout.detectionFlagIndex)) ||
     TRUE_PATTERN.test(getFieldText(fields, layout.deletionFlagIndex))
   );
+}
+
+/** An export can hold allow rules and retired indicators too. As entries, they would flag harmless sites. */
+function describeHarmlessStatus(fields: unknown[], layout: FieldLayout): string | null {
+  if (FALSE_PATTERN.test(getFieldText(fields, layout.activeFlagIndex))) return 'It is marked as inactive.';
+  for (const index of layout.statusIndexes ?? []) {
+    const status = getFieldText(fields, index);
+    if (HARMLESS_STATUS_PATTERN.test(status)) return `It is marked “${status}”.`;
+  }
+  return null;
 }
 
 /** Turns CSV rows and JSON objects into entries, so that both formats follow the same rules. */
@@ -70,6 +82,8 @@ export class RecordReader {
       return builder.addSkip(text, describeUnsupportedType(typeName));
     }
     if (isMispRecord && isExcludedByFlags(fields, layout)) return;
+    const statusReason = describeHarmlessStatus(fields, layout);
+    if (statusReason) return builder.addSkip(text, statusReason);
     if (types.every((type) => type === 'unknown')) return builder.addResult(parseIndicator(text), text, note);
 
     const parts = types.length > 1 ? text.split('|') : [text];

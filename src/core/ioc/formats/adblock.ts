@@ -1,7 +1,8 @@
 import { parseLiteralIndicator } from '../parseIndicator';
 import type { IndicatorResult } from '../values/IndicatorResult';
 
-export const ADBLOCK_HEADER_PATTERN = /^\[(?:Adblock|uBlock|AdGuard)[^\]]*\]$/i;
+/** Many lists have only the `! Title:` line. Below either, `/ads/` is a filter for a path and no regex entry. */
+export const ADBLOCK_HEADER_PATTERN = /^(?:\[(?:Adblock|uBlock|AdGuard)[^\]]*\]$|! ?Title:)/i;
 /** An anchored rule, an exception, or an element-hiding rule such as `a.test##.banner`. */
 const RULE_PATTERN = /^(?:\|\||\|https?:|@@|[\w.,~*-]*#[@?$%]?#)/;
 /** Captures the target and the options of `||bad.test^$all` or `|https://bad.test/a|`. */

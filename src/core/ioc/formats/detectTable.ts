@@ -6,6 +6,7 @@ import { isCommentLine, splitComment } from './comments';
 import { DELIMITERS, isIndicatorCell, SAMPLE_LINE_COUNT, splitCsvLine, type Table } from './csvRows';
 import { findCsvHeader } from './findCsvHeader';
 import { inferFieldLayout, MAX_COLUMN_COUNT } from './inferFieldLayout';
+import { parseDnsRule } from './parseDnsRule';
 import { parseHostsLine } from './parseHostsLine';
 
 const SAMPLE_ROW_COUNT = 20;
@@ -22,7 +23,8 @@ function isPlainListSyntax(line: string): boolean {
     isAdblockRule(line) ||
     isSlashDelimited(line) ||
     line.startsWith('^') ||
-    parseHostsLine(line) !== null
+    parseHostsLine(line) !== null ||
+    parseDnsRule(line) !== null
   );
 }
 

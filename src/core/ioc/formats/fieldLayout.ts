@@ -1,8 +1,7 @@
 // Names are compared in lowercase without punctuation, so `IOC Value` is `iocvalue`. Earlier names win.
 const GENERIC_VALUE_NAMES = ['value', 'iocvalue', 'indicatorvalue', 'indicator', 'ioc', 'observable'];
-/** From narrow to broad: a row's URL is the indicator, and its host and address only describe it. */
-const TYPED_VALUE_NAMES = [
-  ...['url', 'phishurl', 'phishingurl', 'uri', 'link'],
+const URL_NAMES = ['url', 'phishurl', 'phishingurl', 'uri'];
+const HOST_NAMES = [
   ...['domain', 'domainname', 'fqdn', 'hostname', 'host'],
   ...['ip', 'ipaddress', 'dstip', 'ipv4', 'ipv6', 'cidr', 'regex'],
 ];
@@ -11,6 +10,10 @@ export const VALUE_LIST_NAMES = [
   ...['values', 'indicators', 'iocs', 'urls', 'links', 'domains', 'hostnames', 'hosts'],
   ...['ips', 'ipaddresses', 'regexes'],
 ];
+/** Beside any other indicator, a hash included, this column points to the report about it. */
+const LINK_NAME = 'link';
+const HASH_NAME_PATTERN = /^(?:md5|sha\d)|hash$/;
+const STATUS_NAMES = ['action', 'verdict', 'status', 'classification'];
 const TYPE_NAMES = ['ioctype', 'indicatortype', 'type'];
 const NOTE_NAMES = [
   ...['note', 'notes', 'comment', 'comments', 'description', 'reason', 'title'],
@@ -24,6 +27,10 @@ export interface FieldLayout {
   readsEveryValue: boolean;
   typeIndex?: number;
   noteIndexes: number[];
+  /** Fields that can say that the value is allowed or harmless. */
+  statusIndexes?: number[];
+  /** OTX's `is_active` flag. */
+  activeFlagIndex?: number;
   /** MISP's `to_ids` flag. */
   detectionFlagIndex?: number;
   /** MISP's `deleted` flag. */
@@ -34,11 +41,21 @@ export function normalizeFieldName(name: string): string {
   return name.toLowerCase().replace(/[\s!-/:-@[-`{-~]/g, '');
 }
 
-const ALL_VALUE_NAMES = new Set([...GENERIC_VALUE_NAMES, ...TYPED_VALUE_NAMES, ...VALUE_LIST_NAMES]);
+const ALL_VALUE_NAMES = new Set([
+  ...GENERIC_VALUE_NAMES,
+  ...URL_NAMES,
+  ...HOST_NAMES,
+  ...VALUE_LIST_NAMES,
+  LINK_NAME,
+]);
 
 /** True for a heading such as `Value` or `IP addresses:`, and false for a regex such as `/login/` or `^url$`. */
 export function isValueFieldName(text: string): boolean {
   return /^["']?[\w -]+["':]?$/.test(text) && ALL_VALUE_NAMES.has(normalizeFieldName(text));
+}
+
+function sortIndexes(indexes: number[]): number[] {
+  return [...indexes].sort((first, second) => first - second);
 }
 
 /** Null if none of `fieldNames` names a value. */
@@ -48,8 +65,14 @@ export function findFieldLayout(fieldNames: string[]): FieldLayout | null {
     candidates.map((candidate) => names.indexOf(candidate)).filter((index) => index !== -1);
 
   const genericIndexes = findIndexes(GENERIC_VALUE_NAMES).slice(0, 1);
-  const listIndexes = findIndexes(VALUE_LIST_NAMES).sort((first, second) => first - second);
-  const valueIndexes = [genericIndexes, findIndexes(TYPED_VALUE_NAMES), listIndexes].find(
+  // A row's URL is the indicator, and its host only describes it. Without one, the leftmost column is:
+  // a list of addresses goes on to name their provider's domain, and a list of domains their address.
+  const urlIndexes = findIndexes(URL_NAMES);
+  const hostIndexes = findIndexes(HOST_NAMES);
+  const typedIndexes = urlIndexes.length > 0 ? [...urlIndexes, ...hostIndexes] : sortIndexes(hostIndexes);
+  const listIndexes = sortIndexes(findIndexes(VALUE_LIST_NAMES));
+  const linkIndexes = names.some((name) => HASH_NAME_PATTERN.test(name)) ? [] : findIndexes([LINK_NAME]);
+  const valueIndexes = [genericIndexes, typedIndexes, listIndexes, linkIndexes].find(
     ({ length }) => length > 0,
   );
   if (!valueIndexes) return null;
@@ -58,6 +81,8 @@ export function findFieldLayout(fieldNames: string[]): FieldLayout | null {
     readsEveryValue: valueIndexes === listIndexes,
     typeIndex: findIndexes(TYPE_NAMES)[0],
     noteIndexes: findIndexes(NOTE_NAMES),
+    statusIndexes: findIndexes(STATUS_NAMES),
+    activeFlagIndex: findIndexes(['isactive'])[0],
     detectionFlagIndex: findIndexes(['toids'])[0],
     deletionFlagIndex: findIndexes(['deleted'])[0],
   };

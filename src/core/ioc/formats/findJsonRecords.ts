@@ -49,6 +49,8 @@ export class JsonRecordFinder {
       }
     } else if (isJsonObject(node)) {
       if (isStixObject(node)) return yield { kind: 'stix', object: node };
+      // An API's error response can have a `url`, which leads to its documentation.
+      if (depth === 0 && node.error) return;
       const keys = Object.keys(node);
       const { layout, containerKeys } = this.getShape(keys);
       const listKeys = containerKeys.filter((key) => typeof node[key] === 'object' && node[key] !== null);

@@ -40,6 +40,34 @@ describe('published feeds', () => {
       [3],
     ],
     [
+      'AbuseIPDB, whose domain is the provider’s',
+      ['ipAddress,isp,domain', '203.0.113.5,Provider,provider.example'],
+      ['ip 203.0.113.5'],
+      [],
+    ],
+    [
+      'Microsoft Defender, with an allow rule',
+      ['IndicatorType,IndicatorValue,Action', 'DomainName,bad.test,Block', 'DomainName,good.test,Allowed'],
+      ['domain bad.test'],
+      [3],
+    ],
+    [
+      'OTX, with a fingerprint that looks like an IPv6 address',
+      [
+        '"Indicator type","Indicator"',
+        '"domain","bad.test"',
+        '"SSLCertFingerprint","aa:bb:cc:dd:ee:ff:00:11"',
+      ],
+      ['domain bad.test'],
+      [3],
+    ],
+    [
+      'Zeek',
+      ['#fields\tindicator\tindicator_type', 'bad.test\tIntel::DOMAIN', 'invoice.zip\tIntel::FILE_NAME'],
+      ['domain bad.test'],
+      [3],
+    ],
+    [
       'MISP',
       [
         'uuid,event_id,category,type,value,comment,to_ids,date',
@@ -91,6 +119,13 @@ describe('headers', () => {
       ['url http://a.test/x', 'domain b.test'],
       [],
     ],
+    [
+      'a link beside a domain is a reference',
+      ['domain,link', 'bad.test,https://report.example/1', ',https://report.example/2'],
+      ['domain bad.test'],
+      [3],
+    ],
+    ['a link alone is the value', ['link,note', 'http://bad.test/a,'], ['url http://bad.test/a'], []],
     [
       'lists side by side',
       ['Domains,IPs', 'a.test,203.0.113.5', 'b.test,'],
@@ -190,4 +225,10 @@ describe('rows', () => {
     expect(file.entries).toHaveLength(300);
     expect(file).toMatchObject({ duplicateCount: 0, skips: [{ lineNumber: 902 }] });
   });
+});
+
+test('a table of hashes and their report links is refused', async () => {
+  const text = 'md5,link\nd41d8cd98f00b204e9800998ecf8427e,https://report.example/1';
+
+  await expect(parseIocText(text)).rejects.toThrow(/No column of indicators/);
 });

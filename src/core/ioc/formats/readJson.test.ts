@@ -103,6 +103,23 @@ test.each([
     ['domain bad.test # Remcos'],
     [],
   ],
+  [
+    'Feodo Tracker, whose hostname is the provider’s',
+    [{ ip_address: '203.0.113.5', port: 443, hostname: 'static.provider.example', malware: 'QakBot' }],
+    ['ip 203.0.113.5 # QakBot'],
+    [],
+  ],
+  [
+    'an OTX pulse with an inactive indicator',
+    {
+      indicators: [
+        { indicator: 'a.test', is_active: 1 },
+        { indicator: 'old.test', is_active: 0 },
+      ],
+    },
+    ['domain a.test'],
+    [2],
+  ],
   ['a bare MISP event', MISP_EVENT, MISP_ENTRIES, [1, 4]],
   ['a MISP event', { Event: MISP_EVENT }, MISP_ENTRIES, [1, 4]],
   ['a MISP event search', { response: [{ Event: MISP_EVENT }] }, MISP_ENTRIES, [1, 4]],
@@ -129,6 +146,7 @@ test.each([
   ['a document that is cut off', '[{"value":"a.test"},{"val', /This file isn’t valid JSON/],
   ['a line that is cut off', '{"value":"a.test"}\n{"val', /Line 2 isn’t valid JSON/],
   ['no known field', '{"error":"Rate limit","docs":["feed.example"]}', /field named “value”/],
+  ['an error and its link', '{"error":"Invalid key","url":"https://feed.example/docs"}', /No indicators/],
   ['deep nesting', `${'{"a":'.repeat(100)}1${'}'.repeat(100)}`, /nested more than 32/],
 ])('JSON with %s is refused', async (_description, text, messagePattern) => {
   await expect(parseIocText(text)).rejects.toThrow(messagePattern);

@@ -116,6 +116,38 @@ test.each([
     [],
     [2, 3, 4, 5],
   ],
+  ['an Adblock list with only a title', '! Title: Ads\n||a.test^\n/ads/', ['domain a.test'], [3]],
+  [
+    'an entry commented out with a semicolon',
+    'a.test\nb.test\n;good.test',
+    ['domain a.test', 'domain b.test'],
+    [],
+  ],
+  ['a wildcard inside a domain', 'ads*.test\nkit.*.test', ['regex kit.*.test'], [1]],
+  [
+    'dnsmasq rules',
+    'address=/a.test/0.0.0.0\naddress=/b.test/c.test/#\nserver=/d.test/\nserver=/good.test/203.0.113.53\nserver=/good.test/#',
+    ['domain a.test', 'domain b.test', 'domain c.test', 'domain d.test'],
+    [4, 5],
+  ],
+  [
+    'Unbound rules',
+    'local-zone: "a.test" always_nxdomain\nlocal-zone: "good.test" transparent',
+    ['domain a.test'],
+    [2],
+  ],
+  [
+    'a response policy zone',
+    '@ SOA ns.feed.example. admin.feed.example. 1 2 3 4 5\na.test CNAME . ; see https://feed.example/a\n*.b.test 300 IN CNAME .\n32.9.113.0.203.rpz-ip CNAME .',
+    ['domain a.test', 'domain b.test'],
+    [1, 4],
+  ],
+  [
+    'a response policy zone with tabs and an exception',
+    'a.test\tIN\tCNAME\t.\ngood.test\tIN\tCNAME\trpz-passthru.',
+    ['domain a.test'],
+    [2],
+  ],
 ])('%s', async (_description, text, entries, skippedLineNumbers) => {
   expect(await summarizeIocText(text)).toEqual({ entries, skippedLineNumbers });
 });

@@ -6,6 +6,7 @@ import { hasWebScheme } from '../values/parseUrlValue';
 import { ADBLOCK_HEADER_PATTERN, isAdblockRule, parseAdblockRule } from './adblock';
 import { isCommentLine, splitComment } from './comments';
 import { isValueFieldName } from './fieldLayout';
+import { parseDnsRule } from './parseDnsRule';
 import { parseHostsLine } from './parseHostsLine';
 
 /** Captures the name in the usual line of a hosts file or an Adblock list. */
@@ -63,8 +64,10 @@ function addLine(line: string, isAdblockList: boolean, builder: IocFileBuilder):
   const { content, comment } = splitComment(line);
   const text = content.replace(LIST_MARKER_PATTERN, '');
   const hostnames = parseHostsLine(text);
-  if (hostnames) {
-    for (const hostname of hostnames)
+  const dnsRule = hostnames ? { hostnames } : parseDnsRule(text);
+  if (dnsRule) {
+    if ('reason' in dnsRule) return builder.addSkip(text, dnsRule.reason);
+    for (const hostname of dnsRule.hostnames)
       builder.addResult(parseIndicator(hostname, 'domain'), hostname, comment);
     return;
   }
@@ -74,7 +77,7 @@ function addLine(line: string, isAdblockList: boolean, builder: IocFileBuilder):
   builder.addResult(parseIndicator(text), text, comment);
 }
 
-/** Reads plain lists, hosts files and Adblock lists from `lines[startIndex]` on. One file can mix them. */
+/** Reads plain lists, hosts files, DNS rules and Adblock lists from `lines[startIndex]` on. One file can mix them. */
 export async function readPlainList(
   lines: string[],
   startIndex: number,
@@ -89,6 +92,7 @@ export async function readPlainList(
     const result = parseUsualLine(line);
     if (result) builder.addResult(result, line, null);
     else if (ADBLOCK_HEADER_PATTERN.test(line)) isAdblockList = true;
-    else if (line !== '' && !isCommentLine(line)) addLine(line, isAdblockList, builder);
+    // Outside a table, a leading semicolon cannot be an empty cell, so it needs no space after it.
+    else if (line !== '' && line[0] !== ';' && !isCommentLine(line)) addLine(line, isAdblockList, builder);
   }
 }

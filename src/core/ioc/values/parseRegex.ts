@@ -7,6 +7,8 @@ const SLASH_DELIMITED_PATTERN = /^\/(.*)\/i?$/;
 const METACHARACTER_PATTERN = /[\\^$*+?()[\]{}|]/;
 /** A normalized URL has no space or quotation mark, so text with one is prose or JSON, as is a lone bracket. */
 const NON_URL_TEXT_PATTERN = /[\s"]|^[[\]{},]+$/;
+/** `ads*.test` is meant as a wildcard. As a regex it would repeat the `s`, and match other sites. */
+const WILDCARD_DOMAIN_PATTERN = /^(?=.*\w\*)[\w*-]+(?:\.[\w*-]+)+$/;
 const ARBITRARY_URL = 'https://abcdefghijklm.nopqrstuvwxyz/';
 const NONLINEAR_SYNTAX_PATTERN = /\(\?<?[=!]|\\[1-9]|\\k</;
 const TOO_COMPLEX_REASON =
@@ -66,6 +68,9 @@ export function parseRegex(text: string): IndicatorResult {
  */
 export function parseBareRegex(text: string): IndicatorResult | null {
   if (!METACHARACTER_PATTERN.test(text) || NON_URL_TEXT_PATTERN.test(text)) return null;
+  if (WILDCARD_DOMAIN_PATTERN.test(text)) {
+    return { reason: 'A domain can’t hold a wildcard. For any text, write “.*” in a regex.' };
+  }
   const result = parseRegex(text);
   if ('reason' in result || !compileIndicatorRegex(result.indicator.value).test(ARBITRARY_URL)) return result;
   return {
