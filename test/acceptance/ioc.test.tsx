@@ -204,6 +204,26 @@ describe('the editor', () => {
     expect(await screen.findByText('Domain · From a text')).toBeOnTheScreen();
   });
 
+  test('asks before a changed type makes an entry flag ordinary links', async () => {
+    await openEditor('le.com');
+    await press(/le\.com/);
+
+    await press('Regex', 'radio');
+    await press('Save entry');
+
+    expect(await screen.findByText('Flag ordinary links too?')).toBeOnTheScreen();
+  });
+
+  test('asks before closing over a changed type', async () => {
+    await openEditor('a.test');
+    await press(/a\.test/);
+
+    await press('Regex', 'radio');
+    await press('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('undoes a deletion', async () => {
     await openEditor('a.test');
     await press(/a\.test/);
@@ -259,6 +279,16 @@ describe('importing', () => {
     await pickFile('broad.txt', 'google.com\nbad.test');
 
     expect(await screen.findByText('1 entry would flag ordinary links')).toBeOnTheScreen();
+  });
+
+  test('entries that would flag ordinary links can be left out', async () => {
+    await pickFile('mixed.txt', 'google.com\na.test');
+
+    await press('Leave it out');
+    await press('Import 1 entry');
+
+    await screen.findByText('File · 1 entry');
+    expect(await listEntryValues(getDevice(), (await listLists())[0].id)).toEqual(['a.test']);
   });
 
   test('a file that is not UTF-8 gets the cause', async () => {

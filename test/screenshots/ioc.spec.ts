@@ -128,7 +128,7 @@ test('import', async ({ page, openApp, capture }) => {
     page,
     () => pressButton(page, 'Choose a file'),
     'report.xlsx',
-    Buffer.from('PK\x03\x04\0\xff', 'latin1'),
+    Buffer.from('PK\x03\x04\0\xffxl/workbook.xml', 'latin1'),
   );
   await capture('ioc-import-error');
 

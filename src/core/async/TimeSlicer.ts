@@ -1,7 +1,10 @@
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** On React Native a yield costs about a frame, so shorter slices would spend most of their time waiting. */
-const SLICE_DURATION_MS = 24;
+/**
+ * React Native runs timers once a frame, so a slice that ends just inside one loses little time. Two slices
+ * can run back to back, where one loop ends and the next begins, and must still stay under 50 ms.
+ */
+const SLICE_DURATION_MS = 14;
 
 /** Splits a long loop by elapsed time: `if (slicer.isYieldDue()) await slicer.yieldNow();` */
 export class TimeSlicer {

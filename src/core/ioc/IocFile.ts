@@ -12,12 +12,6 @@ export interface IocFileSkip {
   reason: string;
 }
 
-export interface IocFileWarning {
-  value: string;
-  /** In the user's words. */
-  message: string;
-}
-
 export interface IocFile {
   format: FeedFormat;
   /** In file order, without duplicates. */
@@ -26,7 +20,6 @@ export interface IocFile {
   skippedCount: number;
   /** The first of the `skippedCount` skips. */
   skips: IocFileSkip[];
-  warningCount: number;
-  /** The first of the `warningCount` warnings. A warned entry is still in `entries`. */
-  warnings: IocFileWarning[];
+  /** The values of the `entries` that would flag ordinary links too. */
+  warnedValues: string[];
 }

@@ -6,9 +6,10 @@ export const MAX_LINE_COUNT = 2_000_000;
 /** For plain and CSV files, whose readers pause only between lines. */
 export const MAX_LINE_LENGTH = 100_000;
 export const MAX_VALUE_LENGTH = 8_000;
+export const MAX_DOMAIN_LENGTH = 253;
 export const MAX_NOTE_LENGTH = 200;
 
-// A regex search costs at most (URL length × program size) steps, and every regex runs on every scanned URL.
+// A regex search costs at most (URL length × program size) steps, and every regex can run on every scanned URL.
 export const MAX_REGEX_LENGTH = 200;
 /** Across all lists. */
 export const MAX_REGEX_COUNT = 50;

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import type { FeedReport } from '../../core/model/iocList';
-import { formatCount, formatNumber } from '../../core/text/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { formatEntryCount } from '../../core/text/formatIocCounts';
 import { formatRelativeTime } from '../../core/text/formatTime';
 import type { FeedWithList } from '../../services/feed/FeedService';
 import { spacing, type Tone } from '../../theme';
+import { listValues } from '../iocCommon/listValues';
 
 /** The outcome and time of a feed's last refresh. */
 export function FeedResult({
@@ -53,7 +54,7 @@ export function FeedResult({
           tone="suspicious"
           icon="warning"
           title="May flag ordinary links"
-          message={describeWarnings(feed.report)}
+          message={`It lists ${listValues(feed.report.warnedValues, feed.report.warningCount)}.`}
         />
       )}
     </>
@@ -88,15 +89,9 @@ function StatusLine({ tone, icon, title, message }: StatusLineProps): ReactEleme
 function describeOmissions(report: FeedReport | null): string | null {
   const omissions = [
     report?.duplicateCount && formatCount(report.duplicateCount, 'duplicate'),
-    report?.skippedCount && `${formatCount(report.skippedCount, 'value')} that can’t match a link`,
+    report?.skippedCount && formatCount(report.skippedCount, 'unusable value'),
   ].filter(Boolean);
   return omissions.length > 0 ? `Left out ${omissions.join(' and ')}.` : null;
-}
-
-function describeWarnings({ warningCount, warnedValues }: FeedReport): string {
-  const otherCount = warningCount - warnedValues.length;
-  const others = otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : '';
-  return `It lists ${warnedValues.join(', ')}${others}.`;
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ const FORMAT_OPTIONS = [
 
 const FORMAT_HINTS = {
   auto: 'Detected from the content on each refresh.',
-  plain: 'One entry a line, a hosts file or Adblock rules.',
+  plain: 'One entry a line, a hosts file, or Adblock or DNS rules.',
   csv: 'A table, as URLhaus, PhishTank and ThreatFox publish.',
   json: 'Records with a “value” field, MISP or STIX 2.',
 };
@@ -63,7 +63,7 @@ export function FeedSheet({ editedFeed, onAdded, onClose }: FeedSheetProps): Rea
         control={control}
         name="url"
         label="Feed address"
-        placeholder="https://example.com/feed.txt"
+        placeholder="example.com/feed.txt"
         hint={
           isUnencrypted
             ? 'Over http, others on your network can read or change the feed. Use https if you can.'

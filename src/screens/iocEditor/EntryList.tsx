@@ -47,7 +47,7 @@ export function EntryList({
         icon="search"
         tone="neutral"
         title="No matching entries"
-        message="Try a shorter search or another type."
+        message={filter.type === null ? 'Try a shorter search.' : 'Try another type or a shorter search.'}
       >
         <Button label="Show all entries" variant="secondary" onPress={onClearFilter} />
       </EmptyState>

@@ -42,7 +42,7 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
   const shownType = chosenType ?? indicator?.type;
 
   const chooseType = (type: IocType): void => {
-    setValue('type', type);
+    setValue('type', type, { shouldDirty: true });
     if (value !== '') void trigger('value');
   };
   const save = (): void => {
@@ -59,7 +59,8 @@ export function EntrySheet({ listId, editedEntry, onSaved, onClose }: EntrySheet
     );
   };
   const submit = handleSubmit(() => {
-    const warning = indicator && indicator.value !== editedEntry?.value && getIndicatorWarning(indicator);
+    const isUnchanged = indicator?.type === editedEntry?.type && indicator?.value === editedEntry?.value;
+    const warning = indicator && !isUnchanged && getIndicatorWarning(indicator);
     if (warning) setPendingWarning(warning);
     else save();
   });

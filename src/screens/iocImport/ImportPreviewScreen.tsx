@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -18,7 +18,8 @@ import { LabelledProgress } from '../iocCommon/LabelledProgress';
 import { useListNameForm } from '../iocCommon/useListNameForm';
 import { ChooseFileButton } from './ChooseFileButton';
 import { ImportCounts } from './ImportCounts';
-import { SampleSection, SkipSection, WarningNotice } from './previewSections';
+import { SampleSection, SkipSection } from './previewSections';
+import { WarningNotice } from './WarningNotice';
 
 export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): ReactElement {
   const navigation = useNavigation();
@@ -26,7 +27,12 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
   const { control, handleSubmit, formState } = useListNameForm(
     preview.fileName.slice(0, MAX_LIST_NAME_LENGTH),
   );
-  const { mutation, fraction, cancel } = useImportFile(preview);
+  const [excludesWarned, setExcludesWarned] = useState(false);
+  const selection = useMemo(
+    () => (excludesWarned ? removeWarnedEntries(preview) : preview),
+    [excludesWarned, preview],
+  );
+  const { mutation, fraction, cancel } = useImportFile(selection);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const importedList = mutation.data;
   const hasEntries = preview.entries.length > 0;
@@ -43,7 +49,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
   }, [importedList, systemActions]);
 
   const renderFooter = (): ReactElement => {
-    if (!hasEntries) return <ChooseFileButton label="Choose another file" />;
+    if (selection.entries.length === 0) return <ChooseFileButton label="Choose another file" />;
     if (mutation.isPending || importedList) {
       return (
         <>
@@ -56,8 +62,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
       <>
         <ErrorNotice error={mutation.error} />
         <Button
-          label={`Import ${formatEntryCount(preview.entries.length)}`}
-          icon="download"
+          label={`Import ${formatEntryCount(selection.entries.length)}`}
           onPress={handleSubmit(({ name }) => mutation.mutate(name))}
         />
       </>
@@ -85,8 +90,14 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
           />
         )}
       </Card>
-      {preview.warningCount > 0 && <WarningNotice preview={preview} />}
-      {hasEntries && <SampleSection preview={preview} />}
+      {preview.warnedValues.length > 0 && !mutation.isPending && (
+        <WarningNotice
+          warnedValues={preview.warnedValues}
+          isExcluded={excludesWarned}
+          onToggle={() => setExcludesWarned(!excludesWarned)}
+        />
+      )}
+      {selection.entries.length > 0 && <SampleSection preview={selection} />}
       {preview.skippedCount > 0 && <SkipSection preview={preview} />}
       {blockedAction && (
         <ConfirmDialog
@@ -102,4 +113,9 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
       )}
     </ScrollScreen>
   );
+}
+
+function removeWarnedEntries(preview: ImportPreview): ImportPreview {
+  const warnedValues = new Set(preview.warnedValues);
+  return { ...preview, entries: preview.entries.filter(({ value }) => !warnedValues.has(value)) };
 }

@@ -4,11 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { IocFileSkip } from '../../core/ioc/IocFile';
 import { formatNumber } from '../../core/text/formatCount';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
 import { escapeInvisibleCharacters } from '../../core/url/displayUrl';
 import type { ImportPreview } from '../../services/ioc/IocImportService';
 import { spacing } from '../../theme';
@@ -20,22 +18,8 @@ interface SectionProps {
 }
 
 const SAMPLE_ENTRY_COUNT = 3;
-const SHOWN_WARNING_COUNT = 3;
 const INITIAL_SKIP_COUNT = 3;
 const SKIP_PAGE_SIZE = 50;
-
-export function WarningNotice({ preview: { warningCount, warnings } }: SectionProps): ReactElement {
-  const lines = warnings.slice(0, SHOWN_WARNING_COUNT).map(({ message }) => message);
-  if (warningCount > lines.length) lines.push(`And ${formatNumber(warningCount - lines.length)} more.`);
-  return (
-    <Notice
-      tone="suspicious"
-      icon="warning"
-      title={`${formatEntryCount(warningCount)} would flag ordinary links`}
-      message={[...lines, 'You can delete entries after importing.'].join('\n')}
-    />
-  );
-}
 
 export function SampleSection({ preview: { entries, format } }: SectionProps): ReactElement {
   const sampleEntries = entries.slice(0, SAMPLE_ENTRY_COUNT);

@@ -99,13 +99,13 @@ export class FeedRefresh {
     const file = await this.parse(feed, download);
     if (isErrorText(file, list)) throw new UserFacingError(ERROR_TEXT_MESSAGE);
     const generationId = await stageEntries(this.context, list.id, file.entries, this.startPhase('saving'));
-    const { format, duplicateCount, skippedCount, warningCount, warnings } = file;
-    const warnedValues = warnings.slice(0, MAX_REPORTED_WARNING_COUNT).map(({ value }) => value);
+    const { format, duplicateCount, skippedCount } = file;
+    const warnedValues = file.warnedValues.slice(0, MAX_REPORTED_WARNING_COUNT);
     const changes = {
       format,
       etag: download.etag,
       etagUrl: download.etagUrl,
-      report: { duplicateCount, skippedCount, warningCount, warnedValues },
+      report: { duplicateCount, skippedCount, warningCount: file.warnedValues.length, warnedValues },
     };
     let outcome: RefreshOutcome = 'failed';
     try {

@@ -13,7 +13,7 @@ import type { ServiceContext } from '../ServiceContext';
 
 // A scan waits for at most one batch before each of its queries.
 const INSERT_BATCH_SIZE = 1000;
-const DELETE_BATCH_SIZE = 2000;
+const DELETE_BATCH_SIZE = 1000;
 
 export interface StagingOptions {
   signal?: AbortSignal;
@@ -30,6 +30,8 @@ export async function stageEntries(
   entries: NewIocEntry[],
   { signal, onProgress }: StagingOptions = {},
 ): Promise<number> {
+  // The caller has usually just spent a time slice on parsing.
+  await yieldToEventLoop();
   const keyedEntries = await sortByMatchKey(entries);
   const now = clock.now();
   const generationId = await database.write(insertGeneration, { shouldNotify: false });
@@ -61,16 +63,12 @@ export async function discardGeneration(database: Database, generationId: number
 /** Deletes replaced and abandoned entries in batches. Never rejects: the next purge continues after a failure. */
 export async function purgeRetiredEntries(database: Database): Promise<void> {
   try {
-    let batchCount = 0;
-    while (
-      await database.write((session) => deleteRetiredBatch(session, DELETE_BATCH_SIZE), {
-        shouldNotify: false,
-      })
-    ) {
-      batchCount += 1;
-      await yieldToEventLoop();
-    }
-    if (batchCount > 0) await database.checkpoint();
+    const deleteBatch = (): Promise<boolean> =>
+      database.write((session) => deleteRetiredBatch(session, DELETE_BATCH_SIZE), { shouldNotify: false });
+    if (!(await deleteBatch())) return;
+    do await yieldToEventLoop();
+    while (await deleteBatch());
+    await database.checkpoint();
   } catch {
     // No list points to these entries, so they only take up storage.
   }

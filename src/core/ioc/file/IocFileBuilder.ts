@@ -2,12 +2,12 @@ import type { FeedFormat, Indicator, IocType } from '../../model/ioc';
 import { formatNumber } from '../../text/formatCount';
 import { getIndicatorKey } from '../getIndicatorKey';
 import { getIndicatorWarning } from '../getIndicatorWarning';
-import type { IocFile, IocFileEntry, IocFileSkip, IocFileWarning } from '../IocFile';
+import type { IocFile, IocFileEntry, IocFileSkip } from '../IocFile';
 import { IocFileError } from '../IocFileError';
 import { MAX_NOTE_LENGTH, MAX_REGEX_COUNT } from '../limits';
 import type { IndicatorResult } from '../values/IndicatorResult';
 
-/** How many skips and warnings are kept for the preview. All of them are counted. */
+/** How many skips are kept for the preview. All of them are counted. */
 export const MAX_REPORTED_COUNT = 200;
 const MAX_SKIP_TEXT_LENGTH = 200;
 
@@ -24,7 +24,7 @@ export class IocFileBuilder {
 
   private readonly entries: IocFileEntry[] = [];
   private readonly skips: IocFileSkip[] = [];
-  private readonly warnings: IocFileWarning[] = [];
+  private readonly warnedValues: string[] = [];
   private readonly keysByType: Record<IocType, Set<string>> = {
     domain: new Set(),
     url: new Set(),
@@ -33,7 +33,6 @@ export class IocFileBuilder {
   };
   private duplicateCount = 0;
   private skippedCount = 0;
-  private warningCount = 0;
 
   constructor(private readonly maxEntryCount: number) {}
 
@@ -54,8 +53,8 @@ export class IocFileBuilder {
   }
 
   buildFile(format: FeedFormat): IocFile {
-    const { entries, duplicateCount, skippedCount, skips, warningCount, warnings } = this;
-    return { format, entries, duplicateCount, skippedCount, skips, warningCount, warnings };
+    const { entries, duplicateCount, skippedCount, skips, warnedValues } = this;
+    return { format, entries, duplicateCount, skippedCount, skips, warnedValues };
   }
 
   private addIndicator(indicator: Indicator, note: string | null): void {
@@ -74,10 +73,6 @@ export class IocFileBuilder {
     }
     keys.add(key);
     this.entries.push({ type, value, note: note ? shortenText(note, MAX_NOTE_LENGTH) : null });
-
-    const message = getIndicatorWarning(indicator);
-    if (message === null) return;
-    this.warningCount += 1;
-    if (this.warnings.length < MAX_REPORTED_COUNT) this.warnings.push({ value, message });
+    if (getIndicatorWarning(indicator) !== null) this.warnedValues.push(value);
   }
 }

@@ -3,8 +3,7 @@ import type { Indicator } from '../../model/ioc';
 import { listParentDomains } from '../../url/hosts';
 import type { ParsedUrl } from '../../url/ParsedUrl';
 import { getIndicatorKey, getUrlKey } from '../getIndicatorKey';
-
-const MAX_DOMAIN_LENGTH = 253;
+import { MAX_DOMAIN_LENGTH } from '../limits';
 
 type IpAddress = ipaddr.IPv4 | ipaddr.IPv6;
 

@@ -1,9 +1,9 @@
 import { isAscii } from '../../url/characters';
 import { parseUrl } from '../../url/parseUrl';
+import { MAX_DOMAIN_LENGTH } from '../limits';
 import { getHomePageUrl } from './getHomePageUrl';
 import type { IndicatorResult } from './IndicatorResult';
 
-const MAX_DOMAIN_LENGTH = 253;
 // Underscores are no valid host characters in RFC 1123, but browsers open such hosts and feeds list them.
 const CANONICAL_DOMAIN_PATTERN = /^(?:[a-z0-9_-]{1,63}\.)+[a-z][a-z0-9-]{1,62}$/;
 /** Captures the name in `*.name`, `.name`, `name.` and `name:port`. */
