@@ -10,11 +10,11 @@ interface DnsSyntax {
 const DNS_SYNTAXES: DnsSyntax[] = [
   // dnsmasq: `address=/bad.test/0.0.0.0`
   {
-    rulePattern: /^address=\/(\S+)\/(\S*)$/,
+    rulePattern: /^address=\/(\S+)\/([^\s/]*)$/,
     blockingActionPattern: /^(?:#|::1?|0\.0\.0\.0|127\.0\.0\.1)?$/,
   },
   // dnsmasq: `server=/bad.test/`. With a server after it, the rule forwards the name.
-  { rulePattern: /^(?:server|local)=\/(\S+)\/(\S*)$/, blockingActionPattern: /^$/ },
+  { rulePattern: /^(?:server|local)=\/(\S+)\/([^\s/]*)$/, blockingActionPattern: /^$/ },
   // Unbound: `local-zone: "bad.test" always_nxdomain`
   {
     rulePattern: /^local-zone:\s*"?([^\s"]+)"?\s+(\w+)$/,
@@ -22,7 +22,7 @@ const DNS_SYNTAXES: DnsSyntax[] = [
   },
   // A response policy zone: `bad.test CNAME .`. The action `rpz-passthru.` allows the name.
   {
-    rulePattern: /^(\S+)\s+(?:\d+\s+)?(?:IN\s+)?((?:CNAME|AAAA|A|NS|SOA)\s+[^\s;]*[.:][^\s;]*)(?:[\s;].*)?$/,
+    rulePattern: /^(\S+)\s+(?:\d+\s+)?(?:IN\s+)?((?:CNAME|AAAA|A|NS|SOA)\s+[^\s;]*[.:][^\s;]*)/,
     blockingActionPattern: /^(?:CNAME\s+(?:\*?|rpz-drop)\.|A\s+(?:0\.0\.0\.0|127\.0\.0\.1)|AAAA\s+::1?)$/,
   },
 ];
