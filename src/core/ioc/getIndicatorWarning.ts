@@ -1,6 +1,6 @@
 import { getBrands } from '../data/brands';
+import { removeWwwLabel } from '../data/hostnames';
 import { isPopularDomain } from '../data/popularDomains';
-import { removeWwwLabel } from '../data/removeWwwLabel';
 import { isSharedHost, isUserContentHost } from '../data/sharedHosts';
 import { isShortener } from '../data/shorteners';
 import type { Indicator } from '../model/ioc';
