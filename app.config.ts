@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APPLICATION_ID = 'app.pretap';
 const BRAND_COLOR = '#3E51FB';
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
   name: 'Pretap',
   slug: 'pretap',
   scheme: 'pretap',
-  version: '1.0.0',
+  version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -10,6 +10,8 @@ const MIN_PANEL_WINDOW_WIDTH = 760;
 if (window.self === window.top && window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {
   registerRootComponent(PreviewPage);
 } else {
+  // A multiline field grows with its text on a phone. A browser has to be told.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   const device = new PreviewDevice();
   window.previewDevice = device;
   registerRootComponent(() => <PretapApp services={device.services} />);

@@ -15,16 +15,6 @@ import { useSystemActions } from '../../hooks/useSystemActions';
 import { createStyles, radius, spacing } from '../../theme';
 import { useTextScan } from './useTextScan';
 
-/** About how many characters fit on one line of the field. */
-const LINE_LENGTH = 26;
-const MAX_LINE_COUNT = 5;
-
-function estimateLineCount(text: string): number {
-  const paragraphs = text.split('\n', MAX_LINE_COUNT);
-  const lineCount = paragraphs.reduce((sum, { length }) => sum + (Math.ceil(length / LINE_LENGTH) || 1), 0);
-  return Math.min(lineCount, MAX_LINE_COUNT);
-}
-
 export function ScanCard(): ReactElement {
   const styles = useStyles();
   const systemActions = useSystemActions();
@@ -65,7 +55,6 @@ export function ScanCard(): ReactElement {
         errorMessage={errorMessage}
         multiline
         maxFontSizeMultiplier={1.4}
-        numberOfLines={estimateLineCount(text)}
         inputMode="url"
         enterKeyHint="go"
         submitBehavior="blurAndSubmit"

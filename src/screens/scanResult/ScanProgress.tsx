@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LiveRegion } from '../../components/LiveRegion';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useScanPhase } from '../../hooks/useScans';
 import type { ScanPhase } from '../../services/scan/ScanService';
@@ -21,7 +22,7 @@ export function ScanProgress({ scanId }: { scanId: string }): ReactElement | nul
   const step = PHASE_STEPS[phase];
   return (
     <Card>
-      <View style={styles.row} aria-live="polite">
+      <LiveRegion style={styles.row}>
         <ActivityIndicator aria-hidden color={colors.tones.primary.text} />
         <AppText variant="bodyStrong" style={styles.label}>
           {step.label}
@@ -29,7 +30,7 @@ export function ScanProgress({ scanId }: { scanId: string }): ReactElement | nul
         <AppText variant="caption" color="secondaryText">
           {step.number} of {STEP_COUNT}
         </AppText>
-      </View>
+      </LiveRegion>
       <ProgressBar label="Scan progress" fraction={(step.number - 0.5) / STEP_COUNT} />
     </Card>
   );

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { LiveRegion } from '../../components/LiveRegion';
 import { VERDICT_STYLES } from '../../components/verdictStyles';
 import type { ResultSummary } from '../../core/result/summarizeResult';
 import { VERDICT_LABELS } from '../../core/text/verdictLabels';
@@ -28,7 +29,7 @@ export function VerdictHero({
 
   return (
     <View style={styles.hero}>
-      <View style={styles.texts} aria-live="polite">
+      <LiveRegion style={styles.texts}>
         <View style={styles.verdict}>
           <Icon name={isChecking ? 'scan' : VERDICT_STYLES[verdict].icon} size={28} color="onSolid" />
           <AppText role="heading" variant="display" color="onSolid" maxFontSizeMultiplier={1.3}>
@@ -38,7 +39,7 @@ export function VerdictHero({
         <AppText color="onSolid" maxFontSizeMultiplier={1.6}>
           {headline}
         </AppText>
-      </View>
+      </LiveRegion>
       <ScoreGauge score={verdict === 'unknown' ? null : score} />
     </View>
   );

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  title: { flexGrow: 1, flexBasis: '58%', maxWidth: '100%' },
 });
