@@ -47,6 +47,7 @@ export class LinkChecker {
   /** The short link was counted when it arrived, so a safe destination leaves no record. */
   checkDestination(destination: ParsedUrl, shortLink: ParsedUrl, sourceApp: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      if (!this.store.config.enabled) return;
       const assessment = await this.assessLink(destination);
       if (!(await this.shouldWarn(assessment))) return;
       if (!this.deduplicator.claimLink(destination, assessment.verdict)) return;

@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
 import { MAX_ATTEMPT_COUNT } from '../../core/shield/retryPolicy';
+import { normalizeUrl } from '../../core/url/normalizeUrl';
 
 const SHORT_LINK = 'https://bit.ly/abc';
 
@@ -106,6 +107,25 @@ describe('with the opt-in', () => {
 
     expect(device.requestedUrls).toEqual([]);
     expect(await listJobs(device)).toEqual([]);
+  });
+
+  test('a destination that arrives while the shield is switching off is not stored', async () => {
+    const { scans, shield } = device.services;
+    const expansion = await scans.expandShortLink(normalizeUrl(SHORT_LINK));
+    let switchingOff;
+    jest.spyOn(scans, 'expandShortLink').mockImplementation(async () => {
+      // Resolves after the configuration has changed, and before the job is aborted.
+      await new Promise((resolve) => {
+        jest.spyOn(device.standIns.notificationSource, 'setFilter').mockImplementation(resolve);
+        switchingOff = shield.setEnabled(false);
+      });
+      return expansion;
+    });
+
+    await receiveMessage(SHORT_LINK);
+    await switchingOff;
+
+    expect(await listScans(device)).toEqual([]);
   });
 
   test('a short link that cannot be expanded is reported', async () => {

@@ -37,7 +37,7 @@ function describeFollowUp(state: FollowUpState): FollowUpText {
       return {
         icon: 'checkmark-done',
         title: 'Follow-up is done',
-        subtitle: state.explanation ?? 'Pretap took a closer look. The warning still stands.',
+        subtitle: state.explanation ?? 'Pretap visited the site. The warning stands.',
       };
     case 'notVisited':
       return { icon: 'hand-left', tone: 'neutral', title: 'Not visited', subtitle: state.explanation };
