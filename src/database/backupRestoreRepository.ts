@@ -21,20 +21,33 @@ export async function findStoredIds(
   return new Set(rows.map(([id]) => String(id)));
 }
 
-/** Until the transaction ends, a row may refer to one that is inserted after it or deleted before it. */
-export function deferForeignKeys({ executor }: Session): Promise<void> {
-  return executor.executeScript('PRAGMA defer_foreign_keys = ON');
+/**
+ * Attaches an in-memory database with an empty, unindexed copy of each history table, so that process death
+ * leaves nothing to clean up. SQLite allows neither ATTACH nor DETACH inside a transaction.
+ */
+export function attachStagingDatabase({ executor }: Session): Promise<void> {
+  return executor.executeScript(`
+    ATTACH ':memory:' AS staging;
+    CREATE TABLE staging.scans AS SELECT * FROM main.scans WHERE FALSE;
+    CREATE TABLE staging.findings AS SELECT * FROM main.findings WHERE FALSE;
+    CREATE TABLE staging.redirect_hops AS SELECT * FROM main.redirect_hops WHERE FALSE;
+    CREATE TABLE staging.history_events AS SELECT * FROM main.history_events WHERE FALSE;
+  `);
+}
+
+export function detachStagingDatabase({ executor }: Session): Promise<void> {
+  return executor.executeScript('DETACH staging');
 }
 
 /** Binds one JSON parameter, because on the phone every bound parameter crosses the native bridge on its own. */
-async function insertRows<Table extends SQLiteTable>(
+async function stageRows<Table extends SQLiteTable>(
   { executor }: Session,
   table: Table,
   rows: Table['$inferSelect'][],
 ): Promise<void> {
   const names = Object.keys(getTableColumns(table));
   await executor.executeStatement(
-    `INSERT INTO ${getTableName(table)} (${names.map((name) => `"${name}"`).join(', ')})
+    `INSERT INTO staging.${getTableName(table)} (${names.map((name) => `"${name}"`).join(', ')})
      SELECT ${names.map((_name, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
     [JSON.stringify(rows.map((row) => names.map((name) => row[name])))],
   );
@@ -46,32 +59,31 @@ function assignRowIds<Row>({ createUuid }: Session, rows: Row[]): (Row & { id: s
   return rows.map((row, index) => ({ ...row, id: `${idPrefix}-${index}` }));
 }
 
-/** Inserts the scans whose id is not stored yet, with their findings and hops. */
-export async function insertMissingScans(session: Session, exportedScans: ExportedScan[]): Promise<void> {
-  const storedIds = await findStoredIds(
-    session,
-    'scans',
-    exportedScans.map(({ id }) => id),
+/** Stages the scans with their findings and hops. */
+export async function stageScans(session: Session, exportedScans: ExportedScan[]): Promise<void> {
+  const findingRows = exportedScans.flatMap((scan) =>
+    scan.findings.map((row) => ({ ...row, scanId: scan.id })),
   );
-  const newScans = exportedScans.filter(({ id }) => !storedIds.has(id));
-  const findingRows = newScans.flatMap((scan) => scan.findings.map((row) => ({ ...row, scanId: scan.id })));
-  const hopRows = newScans.flatMap((scan) => scan.hops.map((row) => ({ ...row, scanId: scan.id })));
-  await insertRows(session, scans, newScans);
-  await insertRows(session, findings, assignRowIds(session, findingRows));
-  await insertRows(session, redirectHops, assignRowIds(session, hopRows));
+  const hopRows = exportedScans.flatMap((scan) => scan.hops.map((row) => ({ ...row, scanId: scan.id })));
+  await stageRows(session, scans, exportedScans);
+  await stageRows(session, findings, assignRowIds(session, findingRows));
+  await stageRows(session, redirectHops, assignRowIds(session, hopRows));
 }
 
-export async function insertMissingEvents(session: Session, events: HistoryEvent[]): Promise<void> {
-  const storedIds = await findStoredIds(
-    session,
-    'history',
-    events.map(({ id }) => id),
-  );
-  await insertRows(
-    session,
-    historyEvents,
-    events.filter(({ id }) => !storedIds.has(id)),
-  );
+export function stageEvents(session: Session, events: HistoryEvent[]): Promise<void> {
+  return stageRows(session, historyEvents, events);
+}
+
+/** Copies the staged scans and events whose id is not stored yet. A scan may precede its parent in one INSERT. */
+export function insertStagedHistory({ executor }: Session): Promise<void> {
+  return executor.executeScript(`
+    DELETE FROM staging.findings WHERE scanId IN (SELECT id FROM main.scans);
+    DELETE FROM staging.redirect_hops WHERE scanId IN (SELECT id FROM main.scans);
+    INSERT OR IGNORE INTO main.scans SELECT * FROM staging.scans;
+    INSERT INTO main.findings SELECT * FROM staging.findings;
+    INSERT INTO main.redirect_hops SELECT * FROM staging.redirect_hops;
+    INSERT OR IGNORE INTO main.history_events SELECT * FROM staging.history_events;
+  `);
 }
 
 export async function recountListEntries({ executor }: Session, listId: string, now: number): Promise<void> {
@@ -84,12 +96,16 @@ export async function recountListEntries({ executor }: Session, listId: string, 
 }
 
 /** Empties every table. Their names come from SQLite, so that a new table cannot be missed. */
-export async function deleteAllRows(session: Session): Promise<void> {
-  const { executor } = session;
-  await deferForeignKeys(session);
+export async function deleteAllRows({ executor }: Session): Promise<void> {
+  await executor.executeScript('PRAGMA defer_foreign_keys = ON');
   const tableNames = await executor.executeStatement(
     `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'`,
     [],
   );
   for (const [tableName] of tableNames) await executor.executeScript(`DELETE FROM "${tableName}"`);
+}
+
+/** Returns the file's free pages to the system. SQLite does not allow it inside a transaction. */
+export function vacuumDatabase({ executor }: Session): Promise<void> {
+  return executor.executeScript('VACUUM');
 }

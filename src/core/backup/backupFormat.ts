@@ -5,8 +5,11 @@ import type { RedirectHop, Scan } from '../model/scan';
 
 export const EXPORT_FORMAT_NAME = 'pretap-export';
 export const EXPORT_FORMAT_VERSION = 1;
-/** Applies to writing and to reading, so that the app never writes a file that it refuses to restore. */
-export const MAX_EXPORT_BYTE_COUNT = 250 * 1024 * 1024;
+/**
+ * Applies to writing and to reading, so that the app never writes a file that it refuses to restore.
+ * A restore reads the file whole, for which Android takes twice its size from a Java heap as small as 192 MB.
+ */
+export const MAX_EXPORT_BYTE_COUNT = 80 * 1024 * 1024;
 
 /** The ETag is left out, so the first refresh after a restore downloads the whole feed. */
 export type ExportedFeed = Omit<FeedSource, 'etag' | 'etagUrl'>;

@@ -5,28 +5,27 @@ export const SCAN_BATCH_SIZE = 200;
 export const ROW_BATCH_SIZE = 1000;
 
 /** Runs several batched loops as one task of `totalCount` items, with progress, pauses and cancellation. */
-export class BatchRunner {
-  private readonly slicer: ParseSlicer;
+export class BatchRunner extends ParseSlicer {
   private completedCount = 0;
 
   constructor(
     private readonly totalCount: number,
     { signal, onProgress }: ProgressOptions,
   ) {
-    this.slicer = new ParseSlicer(signal, onProgress);
+    super(signal, onProgress);
   }
 
   async runBatches<Item>(
     items: Item[],
     batchSize: number,
-    handleBatch: (batch: Item[]) => Promise<void> | void,
+    handleBatch: (batch: Item[]) => Promise<void>,
   ): Promise<void> {
     for (let start = 0; start < items.length; start += batchSize) {
-      this.slicer.throwIfAborted();
+      this.throwIfAborted();
       const batch = items.slice(start, start + batchSize);
       await handleBatch(batch);
       this.completedCount += batch.length;
-      if (this.slicer.isYieldDue()) await this.slicer.yieldNow(this.completedCount / this.totalCount);
+      if (this.isYieldDue()) await this.yieldNow(this.completedCount / this.totalCount);
     }
   }
 }

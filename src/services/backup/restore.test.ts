@@ -7,7 +7,14 @@ import {
 } from '../../../test/support/backups';
 import { createExportFile } from '../../../test/support/createExportFile';
 import { importText, listEntryValues } from '../../../test/support/iocLists';
-import { enableShield, executeSql, listHistoryEvents, listScans } from '../../../test/support/shieldActions';
+import {
+  enableShield,
+  executeSql,
+  IP_LINK,
+  listHistoryEvents,
+  listScans,
+  postMessage,
+} from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
 import { waitUntil } from '../../../test/support/waitUntil';
 
@@ -23,6 +30,23 @@ function addSameFeed({ feeds }) {
 
 function waitUntilEmpty() {
   return waitUntil(async () => (await listNonEmptyTables(device)).length === 0);
+}
+
+/** Pauses the next restore once, after it has staged history events, until `action` has ended. */
+function runAfterStaging(action) {
+  const { database } = device.services.context;
+  const read = database.read.bind(database);
+  const countStagedEvents = ({ executor }) =>
+    executor.executeStatement('SELECT count(*) FROM staging.history_events', []);
+  const readSpy = jest.spyOn(database, 'read').mockImplementation(async (operation) => {
+    const result = await read(operation);
+    const [[stagedCount]] = await read(countStagedEvents).catch(() => [[0]]);
+    if (stagedCount > 0) {
+      readSpy.mockRestore();
+      await action();
+    }
+    return result;
+  });
 }
 
 test('a preview counts new and present items', async () => {
@@ -146,6 +170,51 @@ test('a cancelled restore leaves nothing behind', async () => {
   await waitUntilEmpty();
 });
 
+test('the shield alerts while history is being staged, and sees none of it', async () => {
+  await enableShield(device);
+  let storedUrls;
+  runAfterStaging(async () => {
+    await postMessage(device, IP_LINK);
+    storedUrls = (await listHistoryEvents(device)).map(({ summary }) => summary);
+  });
+
+  await restoreData(device, createExportFile());
+
+  expect(storedUrls).toEqual([IP_LINK]);
+});
+
+test('cancelling after the last batch leaves nothing behind', async () => {
+  const controller = new AbortController();
+  runAfterStaging(() => controller.abort());
+
+  await expect(restoreData(device, createExportFile(), { signal: controller.signal })).rejects.toThrow(
+    'aborted',
+  );
+
+  await waitUntilEmpty();
+});
+
+test('process death before the last transaction adds nothing', async () => {
+  runAfterStaging(() => device.restartProcess());
+  await expect(restoreData(device, createExportFile())).rejects.toThrow();
+
+  await device.services.startup.startApp();
+
+  await waitUntil(async () => (await listNonEmptyTables(device)).length === 1);
+  expect(await listNonEmptyTables(device)).toEqual(['shield_status']);
+});
+
+test('a restore that a full disk stopped succeeds once there is room', async () => {
+  const { exportedAt, ...data } = createExportFile({ scanCount: 500 });
+  await executeSql(device, 'PRAGMA max_page_count = 80');
+  await expect(restoreData(device, data)).rejects.toThrow('disk is full');
+  await executeSql(device, 'PRAGMA max_page_count = 100000');
+
+  await restoreData(device, data);
+
+  expect(await exportData(device)).toEqual(data);
+});
+
 test('regexes past the limit across all lists are refused in the preview', async () => {
   await importText(
     device,
@@ -179,5 +248,5 @@ test('a file over the size limit is refused unread', async () => {
     .spyOn(device.standIns.fileStore, 'pickFile')
     .mockResolvedValue({ status: 'tooLarge', name: 'film.mp4' });
 
-  await expect(device.services.backup.pickExport()).rejects.toThrow('over the limit of 250 MB');
+  await expect(device.services.backup.pickExport()).rejects.toThrow('over the limit of 80 MB');
 });

@@ -1,12 +1,14 @@
 import type { ExportFile } from '../../core/backup/backupFormat';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
 import {
-  deferForeignKeys,
-  insertMissingEvents,
-  insertMissingScans,
+  attachStagingDatabase,
+  detachStagingDatabase,
+  insertStagedHistory,
   recountListEntries,
+  stageEvents,
+  stageScans,
 } from '../../database/backupRestoreRepository';
-import type { Session } from '../../database/Database';
+import type { Database, Session } from '../../database/Database';
 import { insertFeed } from '../../database/feedRepository';
 import { insertIocEntries } from '../../database/iocEntryRepository';
 import { insertGeneration } from '../../database/iocGenerationRepository';
@@ -25,8 +27,8 @@ export interface RestoreOptions extends ProgressOptions {
 }
 
 /**
- * Adds what `file` has and the database lacks. The entries of new lists are staged first, where nothing sees
- * them; one transaction then adds everything, so a failure, an abort or process death leaves no trace.
+ * Adds what `file` has and the database lacks. History and the entries of new lists are staged in batches, where
+ * nothing sees them. One transaction then adds everything, so a failure, an abort or process death adds nothing.
  */
 export async function restoreExport(
   context: ServiceContext,
@@ -40,23 +42,28 @@ export async function restoreExport(
     progressOptions,
   );
   const stagedGenerationIds = new Map<ListMerge, number>();
+  await database.read(attachStagingDatabase);
   try {
     for (const merge of merges.filter(({ storedList }) => !storedList)) {
       const generationId = await database.write(insertGeneration, { shouldNotify: false });
       stagedGenerationIds.set(merge, generationId);
       await stageListEntries(context, runner, merge, generationId);
     }
+    await stageHistory(database, runner, file, merges);
     await database.write(async (session) => {
       for (const [merge, generationId] of stagedGenerationIds)
         await insertStagedList(session, merge, generationId);
       for (const merge of merges) await extendStoredList(session, runner, merge, context.clock.now());
       await assertRegexLimit(session);
-      await insertHistory(session, runner, file, merges);
+      await insertStagedHistory(session);
       if (retentionDays) await updateSettings(session, { retentionDays });
+      runner.throwIfAborted();
     });
   } catch (error) {
     for (const generationId of stagedGenerationIds.values()) await discardGeneration(database, generationId);
     throw error;
+  } finally {
+    await database.read(detachStagingDatabase);
   }
   // The data is committed, and a log that cannot be emptied now only takes up storage.
   await database.checkpoint().catch(() => undefined);
@@ -100,22 +107,21 @@ async function extendStoredList(
   await recountListEntries(session, listId, now);
 }
 
-async function insertHistory(
-  session: Session,
+async function stageHistory(
+  database: Database,
   runner: BatchRunner,
   { scans, history }: ExportFile,
   merges: ListMerge[],
 ): Promise<void> {
-  await deferForeignKeys(session);
-  await runner.runBatches(scans, SCAN_BATCH_SIZE, (batch) => insertMissingScans(session, batch));
+  await runner.runBatches(scans, SCAN_BATCH_SIZE, (batch) =>
+    database.read((session) => stageScans(session, batch)),
+  );
   // A feed that was added on both phones has a different list id on each.
   const storedListIds = new Map<string | null, string | undefined>(
     merges.map(({ list, storedList }) => [list.id, storedList?.id]),
   );
-  await runner.runBatches(history, ROW_BATCH_SIZE, (batch) =>
-    insertMissingEvents(
-      session,
-      batch.map((event) => ({ ...event, refId: storedListIds.get(event.refId) ?? event.refId })),
-    ),
-  );
+  await runner.runBatches(history, ROW_BATCH_SIZE, (batch) => {
+    const events = batch.map((event) => ({ ...event, refId: storedListIds.get(event.refId) ?? event.refId }));
+    return database.read((session) => stageEvents(session, events));
+  });
 }
