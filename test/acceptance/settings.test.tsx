@@ -176,3 +176,12 @@ test('the scoring page shows the verdicts’ ranges', async () => {
 
   expect(await screen.findByText('20 to 49')).toBeOnTheScreen();
 });
+
+test('Credits shows the notice that a license requires', async () => {
+  await renderApp(getDevice());
+  await navigateTo('/settings/credits');
+
+  await press(/^SCOWL/);
+
+  expect(await screen.findByText(/distribute and sell these word lists/)).toBeOnTheScreen();
+});

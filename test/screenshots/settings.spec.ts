@@ -102,3 +102,10 @@ for (const [pageName, lastText] of [
     await capture(`settings-${pageName}-end`);
   });
 }
+
+test('license notice', async ({ page, openApp, capture }) => {
+  await openApp();
+  await navigateTo(page, '/settings/credits');
+  await page.getByRole('button', { name: /^SCOWL/ }).click();
+  await capture('settings-license');
+});

@@ -148,7 +148,7 @@ function AboutSection(): ReactElement {
           <ListRow
             icon="heart"
             title="Credits"
-            subtitle="Data, fonts and icons"
+            subtitle="Data, fonts and their licenses"
             onPress={() => router.push('/settings/credits')}
           />
         </RowCard>

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
+import { BottomSheet } from '../../components/BottomSheet';
 import { RowCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Section } from '../../components/Section';
 import { spacing } from '../../theme';
-import { CREDIT_GROUPS, type Credit } from './credits';
+import { CREDIT_GROUPS, listNoticeParagraphs, type Credit } from './credits';
 
 export function CreditsScreen(): ReactElement {
   return (
@@ -24,31 +25,29 @@ export function CreditsScreen(): ReactElement {
   );
 }
 
-function CreditRow({ name, purpose, author, license }: Credit): ReactElement {
+function CreditRow({ name, purpose, author, license, noticeNames }: Credit): ReactElement {
+  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+  const attribution = license ? `${author} · ${license}` : author;
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.titleLine}>
-        <AppText variant="bodyStrong" style={styles.name}>
-          {name}
-        </AppText>
-        {license && <Badge label={license} tone="neutral" />}
-      </View>
-      <AppText variant="caption">{purpose}</AppText>
-      <AppText variant="caption" color="secondaryText">
-        {author}
-      </AppText>
-    </View>
+    <>
+      <ListRow
+        title={name}
+        subtitle={`${purpose}\n${attribution}`}
+        onPress={noticeNames && (() => setIsNoticeOpen(true))}
+      />
+      {noticeNames && isNoticeOpen && (
+        <BottomSheet isVisible title={name} onClose={() => setIsNoticeOpen(false)}>
+          {listNoticeParagraphs(noticeNames).map((paragraph, index) => (
+            <AppText key={index} variant="caption" selectable style={styles.paragraph}>
+              {paragraph}
+            </AppText>
+          ))}
+        </BottomSheet>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  name: { flexShrink: 1 },
+  paragraph: { paddingHorizontal: spacing.xs },
 });

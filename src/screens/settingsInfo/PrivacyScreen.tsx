@@ -12,7 +12,7 @@ const STORED_TOPICS: PrivacyTopic[] = [
   {
     icon: 'time',
     title: 'Links you check',
-    text: 'Each link and its result, for as long as you keep history. Pages and cookie values are never saved.',
+    text: 'Each link and its result, with the page’s title, for as long as you keep history. The page itself and cookie values are never saved.',
   },
   {
     icon: 'list',
@@ -22,8 +22,13 @@ const STORED_TOPICS: PrivacyTopic[] = [
   {
     icon: 'shield',
     title: 'Risky links the shield finds',
-    text: 'The link and the app it came from. Safe links are only counted. Your messages, and who sent them, are never saved.',
+    text: 'The link and the app it came from. Safe links are only counted, and a short link is kept just until it’s checked. Your messages, and who sent them, are never saved.',
     needsShield: true,
+  },
+  {
+    icon: 'settings',
+    title: 'Your settings',
+    text: 'Everything you choose in Pretap, until you change it.',
   },
 ];
 
@@ -42,7 +47,7 @@ const CONTACT_TOPICS: PrivacyTopic[] = [
   {
     icon: 'shield',
     title: 'Shield: a risky link’s site',
-    text: 'After a warning, the shield visits the link to confirm it, without running the page. You can limit this to Wi-Fi.',
+    text: 'After a warning, the shield visits the link, and any site it redirects to, without running the page. You can limit this to Wi-Fi.',
     needsShield: true,
   },
   {
@@ -62,7 +67,7 @@ const CONTROL_TOPICS: PrivacyTopic[] = [
   {
     icon: 'share',
     title: 'Take it with you',
-    text: 'Export saves your history and lists as a file, and you choose where it goes.',
+    text: 'Export saves your history and lists as a file, and you choose where it goes. Pretap deletes its own copy the next time it starts.',
   },
   {
     icon: 'trash',
