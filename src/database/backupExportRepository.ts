@@ -73,7 +73,7 @@ const SECTION_QUERIES: Record<ExportSection, SectionQuery> = {
   history: {
     tableName: 'history_events',
     fieldsSql: buildFieldsSql(getTableColumns(historyEvents)),
-    // Undo can bring back an `open_anyway` event after its scan is gone, and a restore would refuse it.
+    // An `open_anyway` event can be written just after its scan is deleted, and a restore would refuse it.
     conditionSql: `(kind != 'open_anyway' OR refId IN (SELECT id FROM scans))`,
     pageSize: 1000,
   },

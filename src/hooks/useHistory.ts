@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { NO_HISTORY_FILTER, type HistoryEntry, type HistoryFilter } from '../core/model/history';
 import type { DeletedRows, HistoryCursor } from '../services/history/HistoryService';
-import { showToast } from '../store/toastStore';
+import { hideToast, showToast } from '../store/toastStore';
 import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
@@ -39,7 +39,11 @@ export function useRecentEntries(): UseQueryResult<HistoryEntry[]> {
 /** Deletes the event with the given id and offers undo. */
 export function useDeleteHistoryEvent(): UseMutationResult<DeletedRows, Error, string> {
   const { history } = useServices();
-  const undoDeletion = useMutation({ mutationFn: (rows: DeletedRows) => history.undoDeletion(rows) });
+  // With `gcTime: 0`, the mutation cache does not keep the deleted rows.
+  const undoDeletion = useMutation({
+    mutationFn: (rows: DeletedRows) => history.undoDeletion(rows),
+    gcTime: 0,
+  });
   return useMutation({
     mutationFn: (eventId) => history.deleteEvent(eventId),
     onSuccess: (rows) =>
@@ -47,6 +51,7 @@ export function useDeleteHistoryEvent(): UseMutationResult<DeletedRows, Error, s
         message: 'Deleted from history',
         action: { label: 'Undo', onPress: () => undoDeletion.mutate(rows) },
       }),
+    gcTime: 0,
   });
 }
 
@@ -54,6 +59,8 @@ export function useClearHistory(): UseMutationResult<void, Error, void> {
   const { history } = useServices();
   return useMutation({
     mutationFn: () => history.clearHistory(),
+    // A pending Undo would bring its rows back.
+    onMutate: hideToast,
     onSuccess: () => showToast({ message: 'History cleared' }),
   });
 }

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ExportFile } from '../../src/core/backup/backupFormat';
 import type { Scan } from '../../src/core/model/scan';
@@ -49,9 +48,4 @@ export function listNonEmptyTables(device: TestDevice): Promise<string[]> {
     }
     return tableNames;
   });
-}
-
-/** The bytes of the database and its write-ahead log, as Latin-1 text. */
-export function readDatabaseFiles({ databasePath }: TestDevice): string {
-  return readFileSync(databasePath, 'latin1') + readFileSync(`${databasePath}-wal`, 'latin1');
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import type { RestorePreview } from '../../services/backup/createRestorePreview';
-import { showToast } from '../../store/toastStore';
+import { hideToast, showToast } from '../../store/toastStore';
 import { useCancellableTask, type CancellableTask } from '../useCancellableTask';
 import { useServices } from '../useServices';
 
@@ -41,9 +41,12 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => backup.deleteAllData(),
+    // A pending Undo would bring its rows back.
+    onMutate: hideToast,
     // Not in the screen, which first run replaces as soon as the settings are gone.
     onSuccess() {
       queryClient.removeQueries({ type: 'inactive' });
+      queryClient.getMutationCache().clear();
       showToast({ message: 'All your data was deleted' });
     },
     meta: { showsErrorInline: true },

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { useScrollEndPadding } from '../../components/Screen';
@@ -15,15 +15,24 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface HistoryListProps {
   entries: HistoryEntry[];
-  onEndReached(): void;
+  /** False after the last page, and while a page or a refetch is loading. */
+  canLoadMore: boolean;
+  onLoadMore(): void;
 }
 
 /** The entries in one card per day. */
-export function HistoryList({ entries, onEndReached }: HistoryListProps): ReactElement {
+export function HistoryList({ entries, canLoadMore, onLoadMore }: HistoryListProps): ReactElement {
   const now = useNow();
   const paddingBottom = useScrollEndPadding();
   const { mutate: deleteEvent } = useDeleteHistoryEvent();
   const getDayLabel = (entry?: HistoryEntry): string | undefined => entry && formatDay(entry.at, now);
+
+  // Loading a page cancels a refetch and a refetch cancels a page, so the request stays until the list has grown.
+  const [entryCountAtEnd, setEntryCountAtEnd] = useState(0);
+  const shouldLoadMore = canLoadMore && entries.length <= entryCountAtEnd;
+  useEffect(() => {
+    if (shouldLoadMore) onLoadMore();
+  }, [shouldLoadMore, onLoadMore]);
 
   function renderEntry({ item: entry, index }: { item: HistoryEntry; index: number }): ReactElement {
     const dayLabel = formatDay(entry.at, now);
@@ -63,7 +72,7 @@ export function HistoryList({ entries, onEndReached }: HistoryListProps): ReactE
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.id}
-      onEndReached={onEndReached}
+      onEndReached={() => setEntryCountAtEnd(entries.length)}
       onEndReachedThreshold={1}
       // A new entry at the top should come into view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { restoreData } from '../../../test/support/backups';
+import { createExportFile } from '../../../test/support/createExportFile';
 import { openTab, press, renderApp, setUpDevice, typeInto } from '../../../test/support/renderApp';
 import { IP_LINK } from '../../../test/support/shieldActions';
 import { normalizeUrl } from '../../core/url/normalizeUrl';
+import { HistoryList } from './HistoryList';
 
 const getDevice = setUpDevice();
 
@@ -94,4 +97,42 @@ test('Clear history empties the list after a confirmation', async () => {
   await press('Clear all');
 
   expect(await screen.findByText('No scans yet.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Clear history', 'History', 'Clear history', 'Clear all'],
+  ['Delete all data', 'Settings', /^Delete all data/, 'Delete all'],
+])('Undo is withdrawn as soon as %s starts', async (_name, tabName, buttonName, confirmLabel) => {
+  await openHistory('example.com', IP_LINK);
+  deleteWithScreenReader('example');
+  await screen.findByText('Undo');
+  // Both deletions begin with this call, so neither ends.
+  jest.spyOn(getDevice().standIns.fileStore, 'deleteSharedFiles').mockReturnValue(new Promise(() => {}));
+
+  await openTab(tabName);
+  await press(buttonName);
+  await press(confirmLabel);
+
+  await waitFor(() => expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull(), {
+    timeout: 1000,
+  });
+});
+
+test('reaching the end during a refetch keeps the change and still loads the next page', async () => {
+  await restoreData(getDevice(), createExportFile({ scanCount: 60, maxAgeDays: 0 }));
+  await openHistory();
+  const getList = () => screen.UNSAFE_getByType(HistoryList);
+  const { history } = getDevice().services;
+  const listEntries = history.listEntries.bind(history);
+  let resumeRefetch;
+  const refetchPause = new Promise((resolve) => (resumeRefetch = resolve));
+  jest
+    .spyOn(history, 'listEntries')
+    .mockImplementation((...query) => refetchPause.then(() => listEntries(...query)));
+  await act(() => scanLink('new.test'));
+
+  fireEvent(queryRow('account-59'), 'endReached');
+  resumeRefetch();
+
+  await waitFor(() => expect(getList().props.entries).toHaveLength(61));
 });

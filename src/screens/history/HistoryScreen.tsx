@@ -30,7 +30,8 @@ export function HistoryScreen(): ReactElement {
         <HistoryList
           key={JSON.stringify(appliedFilter)}
           entries={entries.data}
-          onEndReached={() => void entries.fetchNextPage()}
+          canLoadMore={entries.hasNextPage && !entries.isFetching && !entries.isError}
+          onLoadMore={entries.fetchNextPage}
         />
       );
     }

@@ -33,6 +33,5 @@ export function SwipeToDelete({ renderContent, onDelete }: SwipeToDeleteProps): 
 
 const useStyles = createStyles((colors) => ({
   content: { backgroundColor: colors.card },
-
   action: { width: 84, alignItems: 'center', backgroundColor: colors.tones.malicious.solid },
 }));

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { EXPORT_FORMAT_NAME, ExportFileError, MAX_EXPORT_BYTE_COUNT } from '../../core/backup/backupFormat';
 import { parseExportFile, type ProgressOptions } from '../../core/backup/parseExportFile';
 import { formatByteCount } from '../../core/text/formatIocCounts';
-import { deleteAllRows } from '../../database/backupRestoreRepository';
+import { deleteAllRows, vacuumDatabase } from '../../database/backupRestoreRepository';
 import type { PickedFile } from '../ioc/IocImportService';
 import type { ServiceContext } from '../ServiceContext';
 import type { ShieldService } from '../shield/ShieldService';
@@ -76,14 +76,14 @@ export class BackupService {
   /** Returns the app to a fresh install, with no deleted bytes left in the database's files. */
   async deleteAllData(): Promise<void> {
     const { database, alertPresenter, fileStore } = this.context;
+    // First, because on a full disk the deletion needs the space.
+    await fileStore.deleteSharedFiles();
     // Cancels the jobs in progress, which would otherwise store their links after the deletion.
     await this.shield.setEnabled(false);
     await database.write(deleteAllRows);
     await this.shield.reloadConfig();
-    await Promise.all([
-      database.checkpoint(),
-      alertPresenter.dismissAllAlerts(),
-      fileStore.deleteSharedFiles(),
-    ]);
+    await alertPresenter.dismissAllAlerts();
+    await database.read(vacuumDatabase);
+    await database.checkpoint();
   }
 }

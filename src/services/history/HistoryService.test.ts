@@ -178,3 +178,20 @@ describe('deleting', () => {
     expect(await device.services.iocLists.listLists()).toMatchObject([{ name: 'Mine' }]);
   });
 });
+
+test('a deletion can be undone when the log cannot be emptied', async () => {
+  await scanLinks('a.test');
+  jest.spyOn(device.services.context.database, 'checkpoint').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await device.services.history.undoDeletion(await deleteNewestEvent());
+
+  expect(await listSummaries()).toEqual(['https://a.test/']);
+});
+
+test('clearing deletes the cached copy of the last export', async () => {
+  await device.services.backup.shareExport();
+
+  await device.services.history.clearHistory();
+
+  expect(device.standIns.fileStore.cachedFileCount).toBe(0);
+});

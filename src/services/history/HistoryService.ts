@@ -36,7 +36,8 @@ export class HistoryService {
   async deleteEvent(eventId: string): Promise<DeletedRows> {
     const { database } = this.context;
     const deletedRows = await database.write((session) => deleteHistoryEvent(session, eventId));
-    await database.checkpoint();
+    // The deletion is committed, so Undo has to be offered even if a full disk keeps the log from being emptied.
+    await database.checkpoint().catch(() => undefined);
     return deletedRows;
   }
 
@@ -48,7 +49,9 @@ export class HistoryService {
 
   /** Works in batches, so that the shield is not held up. What it stores meanwhile is deleted too. */
   async clearHistory(): Promise<void> {
-    const { database, alertPresenter } = this.context;
+    const { database, alertPresenter, fileStore } = this.context;
+    // The cached copy of the last export holds the same history.
+    await fileStore.deleteSharedFiles();
     while (
       await database.write((session) =>
         deleteExpiredBatch(session, Number.MAX_SAFE_INTEGER, CLEAR_BATCH_SIZE),
@@ -56,8 +59,8 @@ export class HistoryService {
     ) {
       await yieldToEventLoop();
     }
-    await database.checkpoint();
     await alertPresenter.dismissAllAlerts();
+    await database.checkpoint();
   }
 }
 

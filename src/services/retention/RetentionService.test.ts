@@ -1,5 +1,6 @@
+import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { listNonEmptyTables, readDatabaseFiles, restoreData, scanAtAge } from '../../../test/support/backups';
+import { listNonEmptyTables, restoreData, scanAtAge } from '../../../test/support/backups';
 import { createExportFile } from '../../../test/support/createExportFile';
 import { runFullScan } from '../../../test/support/dynamicScans';
 import {
@@ -41,7 +42,7 @@ test('a scan’s findings and hops go with it, and so do its bytes', async () =>
   await device.services.retention.purgeExpired();
 
   expect(await listNonEmptyTables(device)).toEqual(['settings']);
-  expect(readDatabaseFiles(device)).not.toContain('marker-4f9c');
+  expect(device.readDatabaseFiles()).not.toContain('marker-4f9c');
 });
 
 test('IOC lists stay after history of many batches is purged', async () => {
@@ -132,4 +133,26 @@ test('the app starts when the purge cannot write', async () => {
   await device.services.startup.startApp();
 
   expect(await listHistoryEvents(device)).toHaveLength(1);
+});
+
+test.each([
+  [0, 1],
+  [1, 0],
+])('%i ms past the limit, %i scans are left', async (excessMs, expectedCount) => {
+  const { clock } = device.standIns;
+  const { startedAt } = await scanAtAge(device, 'a.example', 0);
+  jest.spyOn(clock, 'now').mockReturnValue(addDays(startedAt, 7).getTime() + excessMs);
+
+  await device.services.retention.purgeExpired();
+
+  expect(await listScans(device)).toHaveLength(expectedCount);
+});
+
+test('a clock that was set back deletes nothing', async () => {
+  await scanAtAge(device, 'a.example', 0);
+  advanceDays(-400);
+
+  await device.services.retention.purgeExpired();
+
+  expect(await listScans(device)).toHaveLength(1);
 });
