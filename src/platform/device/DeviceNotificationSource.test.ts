@@ -72,3 +72,18 @@ test('stores the filter in the native module', () => {
   source.setFilter({ enabled: true, ignoredApps: ['example.mail'] });
   expect(nativeListener.state.filter).toEqual({ enabled: true, ignoredApps: ['example.mail'] });
 });
+
+test('records a delivery once every notification is checked', async () => {
+  nativeListener.postNotification('first');
+  source.start(recordText);
+  await source.drainQueue();
+  expect(nativeListener.state.isDeliveryRecorded).toBe(true);
+});
+
+test('records no delivery while a notification is unchecked, so that process death loses none', async () => {
+  nativeListener.postNotification('checked');
+  nativeListener.postNotification('unchecked');
+  source.start(({ text }) => new Promise((resolve) => text === 'checked' && resolve()));
+  await flushPromises();
+  expect(nativeListener.state.isDeliveryRecorded).toBe(false);
+});

@@ -58,9 +58,10 @@ export class DeviceNotificationSource implements NotificationSource {
     const { handler } = this;
     if (!handler) return;
     for (const notification of this.listenerModule.takeNotifications()) {
-      const delivery: Promise<unknown> = Promise.allSettled([handler(notification)]).then(() =>
-        this.pendingDeliveries.delete(delivery),
-      );
+      const delivery: Promise<unknown> = Promise.allSettled([handler(notification)]).then(() => {
+        this.pendingDeliveries.delete(delivery);
+        if (this.pendingDeliveries.size === 0) this.listenerModule.recordDelivery();
+      });
       this.pendingDeliveries.add(delivery);
     }
   }

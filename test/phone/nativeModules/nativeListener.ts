@@ -5,6 +5,7 @@ import { installNativeModule } from './installNativeModule';
 const createInitialState = () => ({
   queue: [] as IncomingNotification[],
   droppedCount: 0,
+  isDeliveryRecorded: false,
   hasAccess: true,
   filter: { enabled: false, ignoredApps: [] as string[] },
   taskRequestCount: 0,
@@ -16,6 +17,9 @@ const state = createInitialState();
 const events = installNativeModule('NotificationListener', {
   packageName: 'app.pretap',
   takeNotifications: () => state.queue.splice(0),
+  recordDelivery() {
+    state.isDeliveryRecorded = true;
+  },
   takeDroppedCount() {
     const { droppedCount } = state;
     state.droppedCount = 0;
