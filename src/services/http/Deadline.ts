@@ -5,9 +5,15 @@ export class Deadline {
   private readonly expiryTime: number;
   private reason: 'timeout' | 'cancelled' | null = null;
 
-  constructor(readonly timeoutMs: number) {
+  /** An abort of `parentSignal` cancels the operation. */
+  constructor(
+    readonly timeoutMs: number,
+    parentSignal?: AbortSignal,
+  ) {
     this.expiryTime = performance.now() + timeoutMs;
     this.timer = setTimeout(() => this.abort('timeout'), timeoutMs);
+    if (parentSignal?.aborted) this.cancel();
+    parentSignal?.addEventListener('abort', () => this.cancel());
   }
 
   get signal(): AbortSignal {

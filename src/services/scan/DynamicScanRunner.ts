@@ -61,11 +61,12 @@ export class DynamicScanRunner {
     assessment: UrlAssessment,
     mode: VisitMode,
     settings: Settings,
+    signal?: AbortSignal,
   ): Promise<void> {
     const runningScan = this.activeScans.get(scanId);
     if (runningScan) return runningScan.completion;
     const activeScan: ActiveScan = {
-      deadline: new Deadline(settings.timeoutSec * 1000),
+      deadline: new Deadline(settings.timeoutSec * 1000, signal),
       phase: 'followingRedirects',
     };
     const { deadline } = activeScan;

@@ -81,20 +81,25 @@ export class ScanService {
    * Runs a stored dynamic scan as the shield's automatic follow-up: restricted requests and no scripts.
    * The results of an earlier attempt are replaced. Resolves when it is done or failed; null if it was deleted.
    */
-  async runFollowUp(scanId: string): Promise<ScanDetails | null> {
+  async runFollowUp(scanId: string, signal?: AbortSignal): Promise<ScanDetails | null> {
     const { database } = this.context;
     const scan = await database.read((session) => getScan(session, scanId));
     const url = scan && parseUrl(scan.normalizedUrl);
     if (!scan || !url) return null;
     // The IOC lists may have changed while the scan was queued.
     const assessment = await this.assessUrl({ ...url, input: scan.url });
-    await this.runner.runScan(scanId, assessment, 'followUp', await database.read(getSettings));
+    await this.runner.runScan(scanId, assessment, 'followUp', await database.read(getSettings), signal);
     return database.read((session) => this.runner.getScanDetails(session, scanId));
   }
 
   /** Follows redirects while they stay on known shorteners. The destination is not contacted. */
-  async expandShortLink(url: ParsedUrl): Promise<ShortLinkExpansion> {
-    return expandShortLink(this.visitDependencies, url, await this.context.database.read(getSettings));
+  async expandShortLink(url: ParsedUrl, signal?: AbortSignal): Promise<ShortLinkExpansion> {
+    return expandShortLink(
+      this.visitDependencies,
+      url,
+      await this.context.database.read(getSettings),
+      signal,
+    );
   }
 
   cancelScan(scanId: string): void {

@@ -20,8 +20,9 @@ export async function expandShortLink(
   dependencies: VisitDependencies,
   shortUrl: ParsedUrl,
   { timeoutSec, maxRedirects }: Settings,
+  signal?: AbortSignal,
 ): Promise<ShortLinkExpansion> {
-  const deadline = new Deadline(timeoutSec * 1000);
+  const deadline = new Deadline(timeoutSec * 1000, signal);
   const policy = new RequestPolicy('followUp', dependencies.resolveHost, deadline.signal);
   let url = shortUrl;
   try {

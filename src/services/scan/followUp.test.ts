@@ -117,6 +117,19 @@ describe('short-link expansion', () => {
     return device.services.scans.expandShortLink(parseUrl('https://bit.ly/a'));
   }
 
+  test('stops at the next hop when its signal aborts', async () => {
+    const controller = new AbortController();
+    device.extraHosts.add('bit.ly').add('t.co');
+    device.server.setRoute('bit.ly/a', (request, response) => {
+      controller.abort();
+      respondWithRedirect('https://t.co/b')(request, response);
+    });
+
+    await device.services.scans.expandShortLink(parseUrl('https://bit.ly/a'), controller.signal);
+
+    expect(device.requestedUrls).toEqual(['https://bit.ly/a']);
+  });
+
   test('follows nested shorteners and does not contact the destination', async () => {
     device.server.setRoute(
       't.co/b',

@@ -1,4 +1,4 @@
-import type { ScanDetails, ScanErrorCode } from '../../core/model/scan';
+import type { ScanErrorCode } from '../../core/model/scan';
 import type { ShieldJob } from '../../core/model/shield';
 import { getDisplayedVerdict, isWorseVerdict } from '../../core/scoring/displayedVerdict';
 import { parseUrl } from '../../core/url/parseUrl';
@@ -33,7 +33,7 @@ export class JobRunner {
   ): Promise<ScanErrorCode | null> {
     const shortLink = parseUrl(href);
     if (!shortLink) return null;
-    const expansion = await this.scans.expandShortLink(shortLink);
+    const expansion = await this.scans.expandShortLink(shortLink, signal);
     if (signal.aborted) return 'cancelled';
     if (expansion.status === 'failed') return expansion.errorCode;
     if (expansion.status === 'expanded') {
@@ -50,7 +50,7 @@ export class JobRunner {
     signal: AbortSignal,
   ): Promise<ScanErrorCode | null> {
     const { database } = this.context;
-    const followUp = await this.runFollowUp(scanId, signal);
+    const followUp = await this.scans.runFollowUp(scanId, signal);
     const parentScanId = followUp?.scan.parentScanId;
     if (!parentScanId) return null;
     const parent = await database.read((session) => getScanDetails(session, parentScanId));
@@ -68,15 +68,5 @@ export class JobRunner {
     if (hasWorsened) await database.write((session) => updateHistoryVerdict(session, parentScanId, verdict));
     // Even if the visit failed later, because a retry would replace the findings that worsened the verdict.
     return null;
-  }
-
-  private async runFollowUp(scanId: string, signal: AbortSignal): Promise<ScanDetails | null> {
-    const cancelIfAborted = (): void => {
-      if (signal.aborted) this.scans.cancelScan(scanId);
-    };
-    signal.addEventListener('abort', cancelIfAborted);
-    // `cancelScan` has no effect until the scan's first phase, and `signal` can abort before that.
-    const unsubscribe = this.scans.subscribeToPhases(cancelIfAborted);
-    return this.scans.runFollowUp(scanId).finally(unsubscribe);
   }
 }
