@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Toggle } from '../../components/Toggle';
 import { formatRelativeTime } from '../../core/text/formatTime';
 import { lowercaseInitial } from '../../core/text/lowercaseInitial';
@@ -41,7 +42,7 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
     <Card isRaised style={styles.card}>
       <View style={styles.statusRow}>
         <IconTile icon={icon} tone={tone} size={52} />
-        <View style={styles.texts} aria-live="polite">
+        <LiveRegion style={styles.texts}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -50,7 +51,7 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
               ? `Last link checked ${lowercaseInitial(formatRelativeTime(lastCheckedAt, now))}`
               : subtitle}
           </AppText>
-        </View>
+        </LiveRegion>
         <Toggle label="Shield" isOn={config.enabled} onChange={setEnabled} />
       </View>
       <ProblemBanner state={state} />

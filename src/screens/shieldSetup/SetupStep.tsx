@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Reveal } from '../../components/Reveal';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { createStyles, radius, spacing } from '../../theme';
@@ -33,12 +34,12 @@ export function SetupStep({ stepNumber, title, message, footer, children }: Setu
       }
     >
       <Reveal style={styles.content}>
-        <View style={styles.introduction} aria-live="polite">
+        <LiveRegion style={styles.introduction}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           <AppText color="secondaryText">{message}</AppText>
-        </View>
+        </LiveRegion>
         {children}
       </Reveal>
     </ScrollScreen>
