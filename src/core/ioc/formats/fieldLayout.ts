@@ -1,10 +1,11 @@
 // Names are compared in lowercase without punctuation, so `IOC Value` is `iocvalue`. Earlier names win.
 const GENERIC_VALUE_NAMES = ['value', 'iocvalue', 'indicatorvalue', 'indicator', 'ioc', 'observable'];
 const URL_NAMES = ['url', 'phishurl', 'phishingurl', 'uri'];
-const HOST_NAMES = [
-  ...['domain', 'domainname', 'fqdn', 'hostname', 'host'],
-  ...['ip', 'ipaddress', 'dstip', 'ipv4', 'ipv6', 'cidr', 'regex'],
-];
+const DOMAIN_NAMES = ['domain', 'domainname', 'fqdn', 'hostname', 'host'];
+const IP_NAMES = ['ip', 'ipaddress', 'dstip', 'ipv4', 'ipv6', 'cidr'];
+const HOST_NAMES = [...DOMAIN_NAMES, ...IP_NAMES, 'regex'];
+/** These mark a list of addresses, whose domain is the provider's or comes from reverse DNS. */
+const IP_DETAIL_NAMES = ['port', 'dstport', 'isp'];
 /** Columns with these names are separate lists side by side, so each of them is read. */
 export const VALUE_LIST_NAMES = [
   ...['values', 'indicators', 'iocs', 'urls', 'links', 'domains', 'hostnames', 'hosts'],
@@ -58,6 +59,14 @@ function sortIndexes(indexes: number[]): number[] {
   return [...indexes].sort((first, second) => first - second);
 }
 
+/** The first of these that is filled is a record's indicator, and the others only describe it. */
+function findTypedIndexes(findIndexes: (names: string[]) => number[]): number[] {
+  const urlIndexes = findIndexes(URL_NAMES);
+  if (urlIndexes.length > 0) return [...urlIndexes, ...findIndexes(HOST_NAMES)];
+  const isIpList = findIndexes(IP_DETAIL_NAMES).length > 0;
+  return isIpList ? findIndexes([...IP_NAMES, ...DOMAIN_NAMES]) : sortIndexes(findIndexes(HOST_NAMES));
+}
+
 /** Null if none of `fieldNames` names a value. */
 export function findFieldLayout(fieldNames: string[]): FieldLayout | null {
   const names = fieldNames.map(normalizeFieldName);
@@ -65,11 +74,7 @@ export function findFieldLayout(fieldNames: string[]): FieldLayout | null {
     candidates.map((candidate) => names.indexOf(candidate)).filter((index) => index !== -1);
 
   const genericIndexes = findIndexes(GENERIC_VALUE_NAMES).slice(0, 1);
-  // A row's URL is the indicator, and its host only describes it. Without one, the leftmost column is:
-  // a list of addresses goes on to name their provider's domain, and a list of domains their address.
-  const urlIndexes = findIndexes(URL_NAMES);
-  const hostIndexes = findIndexes(HOST_NAMES);
-  const typedIndexes = urlIndexes.length > 0 ? [...urlIndexes, ...hostIndexes] : sortIndexes(hostIndexes);
+  const typedIndexes = findTypedIndexes(findIndexes);
   const listIndexes = sortIndexes(findIndexes(VALUE_LIST_NAMES));
   const linkIndexes = names.some((name) => HASH_NAME_PATTERN.test(name)) ? [] : findIndexes([LINK_NAME]);
   const valueIndexes = [genericIndexes, typedIndexes, listIndexes, linkIndexes].find(

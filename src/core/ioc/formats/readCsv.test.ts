@@ -125,6 +125,12 @@ describe('headers', () => {
       ['domain bad.test'],
       [3],
     ],
+    [
+      'without a URL, the leftmost column wins',
+      ['ip,hostname', '203.0.113.5,provider.example'],
+      ['ip 203.0.113.5'],
+      [],
+    ],
     ['a link alone is the value', ['link,note', 'http://bad.test/a,'], ['url http://bad.test/a'], []],
     [
       'lists side by side',

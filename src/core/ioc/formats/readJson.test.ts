@@ -105,7 +105,7 @@ test.each([
   ],
   [
     'Feodo Tracker, whose hostname is the provider’s',
-    [{ ip_address: '203.0.113.5', port: 443, hostname: 'static.provider.example', malware: 'QakBot' }],
+    [{ hostname: 'static.provider.example', ip_address: '203.0.113.5', port: 443, malware: 'QakBot' }],
     ['ip 203.0.113.5 # QakBot'],
     [],
   ],
