@@ -110,3 +110,10 @@ test('a regex over the length limit is rejected', () => {
 test.each([undefined, 'url'])('a value over the length limit is rejected (type %s)', (type) => {
   expect(parseIndicator(`https://bad.test/${'a'.repeat(MAX_VALUE_LENGTH)}`, type).reason).toContain('8,000');
 });
+
+test.each([
+  [63, 'indicator'],
+  [64, 'reason'],
+])('a domain with a label of %i characters gives the result %s', (labelLength, resultKey) => {
+  expect(parseIndicator(`${'a'.repeat(labelLength)}.test`)).toHaveProperty(resultKey);
+});

@@ -60,18 +60,17 @@ export class IocFileBuilder {
   private addIndicator(indicator: Indicator, note: string | null): void {
     const { type, value } = indicator;
     const keys = this.keysByType[type];
-    const key = getIndicatorKey(indicator);
-    if (keys.has(key)) {
+    const knownKeyCount = keys.size;
+    if (keys.add(getIndicatorKey(indicator)).size === knownKeyCount) {
       this.duplicateCount += 1;
       return;
     }
     if (this.entries.length === this.maxEntryCount) {
       throw new IocFileError(`This list is over the limit of ${formatNumber(this.maxEntryCount)} entries.`);
     }
-    if (type === 'regex' && keys.size === MAX_REGEX_COUNT) {
+    if (type === 'regex' && keys.size > MAX_REGEX_COUNT) {
       throw new IocFileError(`This list is over the limit of ${MAX_REGEX_COUNT} regexes.`);
     }
-    keys.add(key);
     this.entries.push({ type, value, note: note ? shortenText(note, MAX_NOTE_LENGTH) : null });
     if (getIndicatorWarning(indicator) !== null) this.warnedValues.push(value);
   }

@@ -26,10 +26,9 @@ function hasTrailingSeparator(line: string): boolean {
 
 /** The fast path, for the shapes that make up large lists. Null for any other line. */
 function parseUsualLine(line: string): IndicatorResult | null {
-  const result = parseCanonicalIndicator(line);
-  if (result) return hasTrailingSeparator(line) ? null : result;
   const match = BLOCKLIST_LINE_PATTERN.exec(line);
-  return match && parseCanonicalIndicator(match[1] ?? match[2] ?? '');
+  if (match) return parseCanonicalIndicator(match[1] ?? match[2] ?? '');
+  return hasTrailingSeparator(line) ? null : parseCanonicalIndicator(line);
 }
 
 /** Reads `a.test` and `a.test, b.test`. False unless every part has the shape of an indicator. */
