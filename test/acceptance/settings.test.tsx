@@ -145,7 +145,7 @@ test('declining the longer retention says what will be deleted', async () => {
 
   await press('Keep history for 180 days', 'switch');
 
-  expect(await screen.findByText('1 history item won’t be kept')).toBeOnTheScreen();
+  expect(await screen.findByText('1 history item over 90 days old won’t be kept.')).toBeOnTheScreen();
 });
 
 test('a file that is no export gets a message', async () => {

@@ -40,6 +40,12 @@ test('a truncated export is called incomplete', async () => {
   await expect(parseExportFile(Buffer.from(text.slice(0, -40)))).rejects.toThrow('incomplete or damaged');
 });
 
+test('an export with text before it is called damaged', async () => {
+  await expect(parseExportFile(Buffer.from(`// My backup\n${text}`))).rejects.toThrow(
+    'incomplete or damaged',
+  );
+});
+
 test('a UTF-16 export names the encoding', async () => {
   await expect(parseExportFile(Buffer.from(`\ufeff${text}`, 'utf16le'))).rejects.toThrow('UTF-16');
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 import { ParseSlicer } from '../ioc/file/ParseSlicer';
+import { parseIndicator } from '../ioc/parseIndicator';
+import { parseUrlValue } from '../ioc/values/parseUrlValue';
 import { isScanEvent } from '../model/history';
 import { formatNumber } from '../text/formatCount';
 import { ChunkedJsonParser } from './ChunkedJsonParser';
@@ -7,9 +9,11 @@ import {
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
   ExportFileError,
+  type ExportedEntry,
   type ExportFile,
   type ExportSection,
 } from './backupFormat';
+import { interruptUnfinishedScan } from './interruptUnfinishedScan';
 import { entrySchema, eventSchema, feedSchema, listSchema, scanSchema, timeSchema } from './recordSchemas';
 
 export interface ProgressOptions {
@@ -60,13 +64,16 @@ export async function parseExportFile(
 
   async function parseSection<Row extends { id: string }>(
     section: ExportSection,
-    schema: z.ZodType<Row, z.ZodTypeDef, unknown>,
+    schema: z.ZodType<Row>,
+    // Not the schema's `transform`, which doubles the time that zod takes per record.
+    normalizeRow: (row: Row) => Row | null = (row) => row,
   ): Promise<Row[]> {
     // Each row replaces its source in the array, so that a large file is not in memory twice.
     const records = document[section];
     const ids = new Set<string>();
     for (let index = 0; index < records.length; index += 1) {
-      const { data: row } = schema.safeParse(records[index]);
+      const { data } = schema.safeParse(records[index]);
+      const row = data && normalizeRow(data);
       if (!row || ids.has(row.id)) throw createRecordError(section, index);
       ids.add(row.id);
       records[index] = row;
@@ -82,12 +89,19 @@ export async function parseExportFile(
     exportedAt: document.exportedAt,
     feeds: await parseSection('feeds', feedSchema),
     iocLists: await parseSection('iocLists', listSchema),
-    iocEntries: await parseSection('iocEntries', entrySchema),
-    scans: await parseSection('scans', scanSchema),
+    iocEntries: await parseSection('iocEntries', entrySchema, normalizeEntry),
+    scans: await parseSection('scans', scanSchema, interruptUnfinishedScan),
     history: await parseSection('history', eventSchema),
   };
   await checkReferences(file, slicer);
   return file;
+}
+
+/** Puts the entry's indicator in canonical form. Null if it is invalid. */
+function normalizeEntry(entry: ExportedEntry): ExportedEntry | null {
+  // Percent-encoding can make a stored URL longer than `parseIndicator` accepts as input.
+  const result = entry.type === 'url' ? parseUrlValue(entry.value) : parseIndicator(entry.value, entry.type);
+  return result && 'indicator' in result ? { ...entry, ...result.indicator } : null;
 }
 
 /** Decodes chunk by chunk, because the whole text would take twice the file's size in memory. */
@@ -96,7 +110,8 @@ async function readJsonObject(bytes: Uint8Array, slicer: ParseSlicer): Promise<R
   if (head.replaceAll('\0', '').includes(EXPORT_FORMAT_NAME) && head.includes('{\0')) {
     throw new ExportFileError('This export was saved as UTF-16 (“Unicode”). Save it as UTF-8 and try again.');
   }
-  if (!head.trimStart().startsWith('{')) throw new ExportFileError(NOT_AN_EXPORT_MESSAGE);
+  const syntaxMessage = head.includes(EXPORT_FORMAT_NAME) ? DAMAGED_MESSAGE : NOT_AN_EXPORT_MESSAGE;
+  if (!head.trimStart().startsWith('{')) throw new ExportFileError(syntaxMessage);
 
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parser = new ChunkedJsonParser();
@@ -109,7 +124,7 @@ async function readJsonObject(bytes: Uint8Array, slicer: ParseSlicer): Promise<R
     return parser.getDocument();
   } catch {
     slicer.throwIfAborted();
-    throw new ExportFileError(head.includes(EXPORT_FORMAT_NAME) ? DAMAGED_MESSAGE : NOT_AN_EXPORT_MESSAGE);
+    throw new ExportFileError(syntaxMessage);
   }
 }
 

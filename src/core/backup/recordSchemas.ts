@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
-import { parseIndicator } from '../ioc/parseIndicator';
-import { hasWebScheme, parseUrlValue } from '../ioc/values/parseUrlValue';
+import { hasWebScheme } from '../ioc/values/parseUrlValue';
 import {
   FINDING_CATEGORIES,
   IOC_MATCH_LOCATIONS,
@@ -36,7 +35,6 @@ import type {
   ExportedList,
   ExportedScan,
 } from './backupFormat';
-import { interruptUnfinishedScan } from './interruptUnfinishedScan';
 
 /** One schema for every field of `Model`, optional ones too, so that tsc reports a field added to the model. */
 type Shape<Model> = { [Key in keyof Required<Model>]: z.ZodType<Model[Key]> };
@@ -78,23 +76,14 @@ export const listSchema = z.object({
   updatedAt: timeSchema,
 } satisfies Shape<ExportedList>);
 
-export const entrySchema = z
-  .object({
-    id,
-    listId: id,
-    type: z.enum(IOC_TYPES),
-    value: text,
-    note: text.nullable(),
-    createdAt: timeSchema,
-  } satisfies Shape<ExportedEntry>)
-  .transform((entry, context) => {
-    // Percent-encoding can make a stored URL longer than `parseIndicator` accepts as input.
-    const result =
-      entry.type === 'url' ? parseUrlValue(entry.value) : parseIndicator(entry.value, entry.type);
-    if (result && 'indicator' in result) return { ...entry, ...result.indicator };
-    context.addIssue({ code: 'custom', path: ['value'], message: `Invalid indicator of type=${entry.type}` });
-    return z.NEVER;
-  });
+export const entrySchema = z.object({
+  id,
+  listId: id,
+  type: z.enum(IOC_TYPES),
+  value: text,
+  note: text.nullable(),
+  createdAt: timeSchema,
+} satisfies Shape<ExportedEntry>);
 
 const evidenceSchema = z.object({
   url: text.optional(),
@@ -171,27 +160,25 @@ const reportSchema = z.object({
     .nullable(),
 } satisfies Shape<VisitReport>);
 
-export const scanSchema = z
-  .object({
-    id,
-    url: text,
-    normalizedUrl: webLink,
-    kind: z.enum(SCAN_KINDS),
-    trigger: z.enum(SCAN_TRIGGERS),
-    status: z.enum(SCAN_STATUSES),
-    verdict: z.enum(VERDICTS),
-    score: count.max(MAX_SCORE),
-    startedAt: timeSchema,
-    finishedAt: timeSchema.nullable(),
-    error: text.nullable(),
-    errorCode: z.enum(SCAN_ERROR_CODES).nullable(),
-    sourceApp: text.nullable(),
-    parentScanId: id.nullable(),
-    report: reportSchema.nullable(),
-    findings: z.array(findingSchema),
-    hops: z.array(hopSchema),
-  } satisfies Shape<ExportedScan>)
-  .transform(interruptUnfinishedScan);
+export const scanSchema = z.object({
+  id,
+  url: text,
+  normalizedUrl: webLink,
+  kind: z.enum(SCAN_KINDS),
+  trigger: z.enum(SCAN_TRIGGERS),
+  status: z.enum(SCAN_STATUSES),
+  verdict: z.enum(VERDICTS),
+  score: count.max(MAX_SCORE),
+  startedAt: timeSchema,
+  finishedAt: timeSchema.nullable(),
+  error: text.nullable(),
+  errorCode: z.enum(SCAN_ERROR_CODES).nullable(),
+  sourceApp: text.nullable(),
+  parentScanId: id.nullable(),
+  report: reportSchema.nullable(),
+  findings: z.array(findingSchema),
+  hops: z.array(hopSchema),
+} satisfies Shape<ExportedScan>);
 
 export const eventSchema = z.object({
   id,

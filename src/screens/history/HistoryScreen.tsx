@@ -6,11 +6,12 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/IconButton';
 import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
+import { Screen, useScrollEndPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { NO_HISTORY_FILTER } from '../../core/model/history';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useClearHistory, useHistoryEntries, useRecentEntries } from '../../hooks/useHistory';
+import { spacing } from '../../theme';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
 
@@ -21,6 +22,7 @@ export function HistoryScreen(): ReactElement {
   const entries = useHistoryEntries(appliedFilter);
   const hasHistory = useRecentEntries().data?.length !== 0;
   const clearHistory = useClearHistory();
+  const paddingBottom = useScrollEndPadding();
 
   function renderContent(): ReactElement {
     if (!entries.data) return <QueryFallback query={entries} />;
@@ -36,13 +38,12 @@ export function HistoryScreen(): ReactElement {
       );
     }
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.emptyContent, { paddingBottom }]}
+      >
         {hasHistory ? (
-          <EmptyState
-            icon="search"
-            title="Nothing matches"
-            message="Try other words, or show everything again."
-          >
+          <EmptyState icon="search" title="Nothing matches" message="Try other words or filters.">
             <Button
               label="Clear search and filters"
               variant="secondary"
@@ -106,5 +107,5 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

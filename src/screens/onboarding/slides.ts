@@ -21,7 +21,7 @@ export function listSlides(hasShield: boolean): SlideContent[] {
       title: hasShield ? 'Get warned in time' : 'The shield is Android only',
       text: hasShield
         ? 'The shield checks the links in your notifications as they arrive, and warns you about risky ones.'
-        : 'It warns about links in notifications, which this phone doesn’t let apps read. Share a link to Pretap to check it instead.',
+        : 'This phone doesn’t let apps check your notifications. Share a link to Pretap instead.',
     },
     {
       Illustration: PrivacyIllustration,

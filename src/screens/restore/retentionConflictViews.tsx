@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { ToggleRow } from '../../components/Toggle';
 import { SETTING_RANGES } from '../../core/model/settings';
 import type { RetentionConflict } from '../../services/backup/createRestorePreview';
+import { spacing } from '../../theme';
 import { formatHistoryItemCount } from '../settings/limitDefinitions';
 
 interface ConflictProps {
@@ -44,11 +46,12 @@ export function RetentionWarning({ conflict, shouldRaise }: ConflictProps): Reac
   const dayCount = isAtLimit ? SETTING_RANGES.retentionDays.max : conflict.retentionDays;
   if (deletedCount === 0) return null;
   return (
-    <Notice
-      tone="suspicious"
-      icon="warning"
-      title={`${formatHistoryItemCount(deletedCount)} won’t be kept`}
-      message={`History over ${dayCount} days old is deleted automatically, so keep the file.`}
-    />
+    <AppText variant="captionStrong" color="suspicious" isCentered aria-live="polite" style={styles.warning}>
+      {formatHistoryItemCount(deletedCount)} over {dayCount} days old won’t be kept.
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { paddingBottom: spacing.xs },
+});

@@ -83,6 +83,8 @@ export class BackupService {
     await database.write(deleteAllRows);
     await this.shield.reloadConfig();
     await alertPresenter.dismissAllAlerts();
+    await database.checkpoint();
+    // The file shrinks at the checkpoint after the VACUUM.
     await database.read(vacuumDatabase);
     await database.checkpoint();
   }

@@ -1,3 +1,5 @@
+import { restoreData } from '../../../test/support/backups';
+import { createExportFile } from '../../../test/support/createExportFile';
 import { runFullScan, startFullScan, waitForScan } from '../../../test/support/dynamicScans';
 import { enableShield, IP_LINK, listJobs, listScans, postMessage } from '../../../test/support/shieldActions';
 import { TestDevice } from '../../../test/support/TestDevice';
@@ -194,4 +196,13 @@ test('clearing deletes the cached copy of the last export', async () => {
   await device.services.history.clearHistory();
 
   expect(device.standIns.fileStore.cachedFileCount).toBe(0);
+});
+
+test('a warning that arrives while history is cleared stays displayed', async () => {
+  await enableShield(device);
+  await restoreData(device, createExportFile({ scanCount: 3000 }));
+
+  await Promise.all([device.services.history.clearHistory(), postMessage(device, IP_LINK)]);
+
+  expect(device.standIns.alertPresenter.displayedAlerts).toHaveLength(1);
 });

@@ -52,6 +52,8 @@ export class HistoryService {
     const { database, alertPresenter, fileStore } = this.context;
     // The cached copy of the last export holds the same history.
     await fileStore.deleteSharedFiles();
+    // Before the batches, so that a warning that arrives meanwhile stays displayed.
+    await alertPresenter.dismissAllAlerts();
     while (
       await database.write((session) =>
         deleteExpiredBatch(session, Number.MAX_SAFE_INTEGER, CLEAR_BATCH_SIZE),
@@ -59,7 +61,6 @@ export class HistoryService {
     ) {
       await yieldToEventLoop();
     }
-    await alertPresenter.dismissAllAlerts();
     await database.checkpoint();
   }
 }

@@ -19,6 +19,6 @@ export function describeStartupFailure(error: unknown): { title: string; message
   return {
     title: 'Pretap can’t open its data',
     message:
-      'Nothing was deleted. Try again, and restart your phone if this keeps happening. Until then, the shield can’t warn you.',
+      'Nothing was deleted, but the shield can’t warn you for now. Try again, or restart your phone. As a last resort, reinstall Pretap, which erases its data, and restore an export.',
   };
 }
