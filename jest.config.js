@@ -1,6 +1,6 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
-const ESM_ONLY_PACKAGES = 'htmlparser2|domelementtype|domhandler|domutils|dom-serializer|entities';
+const ESM_ONLY_PACKAGES = '@noble|htmlparser2|domelementtype|domhandler|domutils|dom-serializer|entities';
 const transformIgnorePatterns = androidPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
 );

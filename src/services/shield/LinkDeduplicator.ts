@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Verdict } from '../../core/model/scan';
 import type { SeenLink } from '../../core/model/shield';
 import { isWorseVerdict } from '../../core/scoring/displayedVerdict';
@@ -61,6 +61,6 @@ export class LinkDeduplicator {
   }
 
   private computeHash(url: ParsedUrl): string {
-    return bytesToHex(sha256(this.store.status.dedupeSalt + url.href));
+    return bytesToHex(sha256(utf8ToBytes(this.store.status.dedupeSalt + url.href)));
   }
 }
