@@ -1,5 +1,5 @@
 /** Real trackers of 20 companies. Tests and the preview only parse these URLs, and never request them. */
-export const TRACKER_SCRIPT_URLS = [
+const TRACKER_SCRIPT_URLS = [
   'https://www.googletagmanager.com/gtag/js?id=G-0000',
   'https://connect.facebook.net/en_US/fbevents.js',
   'https://c.amazon-adsystem.com/aax2/apstag.js',

@@ -172,7 +172,7 @@ export class Visit {
     const iocFindings = await this.dependencies.iocMatcher.findIocFindings([{ url, location: 'redirect' }]);
     this.log.addFindings([...iocFindings, ...evaluateRedirectTarget(url, false)]);
     if (this.isDowngraded()) this.log.addFindings([createDowngradeFinding(url, false)]);
-    return iocFindings.length > 0;
+    return iocFindings.some(({ category }) => category === 'ioc');
   }
 
   private recordUnsupportedTarget(location: string): void {

@@ -28,7 +28,10 @@ export async function expandShortLink(
   try {
     for (let redirectCount = 0; redirectCount < maxRedirects && isShortener(url); redirectCount += 1) {
       const iocFindings = await dependencies.iocMatcher.findIocFindings([{ url, location: 'redirect' }]);
-      const { restriction } = await policy.decideRequest(url, iocFindings.length > 0);
+      const { restriction } = await policy.decideRequest(
+        url,
+        iocFindings.some(({ category }) => category === 'ioc'),
+      );
       const nextUrl = restriction ? null : await requestRedirectUrl(dependencies, url, deadline.signal);
       if (!nextUrl) break;
       url = nextUrl;

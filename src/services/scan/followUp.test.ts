@@ -110,6 +110,17 @@ describe('a follow-up', () => {
   });
 });
 
+test('a redirect target that a regex was skipped for is not treated as listed', async () => {
+  await device.services.iocLists.createList('Mine', { type: 'regex', value: '\\d{100}', note: '' });
+  const target = `https://shop.example/landing#${'a-'.repeat(4000)}`;
+  device.server.setRoute('/go', respondWithRedirect(target));
+
+  const { scan, findings } = await runFollowUp(device, 'https://site.example/go');
+
+  expect(findings.map(({ ruleId }) => ruleId)).toContain('ioc-regex-skipped');
+  expect(scan.report.restriction).toBeNull();
+});
+
 describe('short-link expansion', () => {
   function expandBitly(handler) {
     device.extraHosts.add('bit.ly').add('t.co');

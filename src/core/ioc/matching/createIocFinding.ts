@@ -29,6 +29,8 @@ export function createIocFinding(iocMatch: IocMatch, url: string): Finding {
   };
 }
 
+export const SKIPPED_REGEX_RULE_ID = 'ioc-regex-skipped';
+
 /**
  * Says that `skippedCount` regexes, `firstSkip` among them, were not run on `url`. If `canBePadded`, it forces
  * Suspicious, or padding a link would evade every regex. Its category is not `ioc`, which means a match.
@@ -43,7 +45,7 @@ export function createSkippedRegexFinding(
   const cause = canBePadded ? 'is too long to check' : 'wasn’t checked in time';
   return {
     category: 'structure',
-    ruleId: 'ioc-regex-skipped',
+    ruleId: SKIPPED_REGEX_RULE_ID,
     severity: canBePadded ? 'medium' : 'info',
     ...(canBePadded && { minimumVerdict: 'suspicious' }),
     title: 'Not checked against all your regexes',

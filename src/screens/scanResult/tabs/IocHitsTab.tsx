@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { SKIPPED_REGEX_RULE_ID } from '../../../core/ioc/matching/createIocFinding';
 import type { Finding, IocMatch, IocMatchLocation } from '../../../core/model/finding';
 import type { ScanDetails } from '../../../core/model/scan';
 import { escapeInvisibleCharacters } from '../../../core/url/displayUrl';
 import { createStyles, radius, spacing } from '../../../theme';
-import { FindingRow } from './FindingList';
+import { FindingList, FindingRow } from './FindingList';
 import { TabPlaceholder } from './TabPlaceholder';
 
 const LOCATION_LABELS: Record<IocMatchLocation, string> = {
@@ -24,7 +25,8 @@ export function IocHitsTab({ details }: { details: ScanDetails }): ReactElement 
   const hits = details.findings.flatMap((finding) =>
     finding.evidence?.iocMatch ? [{ finding, match: finding.evidence.iocMatch }] : [],
   );
-  if (hits.length === 0) {
+  const skips = details.findings.filter(({ ruleId }) => ruleId === SKIPPED_REGEX_RULE_ID);
+  if (hits.length === 0 && skips.length === 0) {
     return (
       <TabPlaceholder
         icon="list"
@@ -38,6 +40,7 @@ export function IocHitsTab({ details }: { details: ScanDetails }): ReactElement 
       {hits.map((hit, index) => (
         <IocHit key={index} {...hit} />
       ))}
+      <FindingList findings={skips} />
     </>
   );
 }
