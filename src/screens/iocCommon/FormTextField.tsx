@@ -9,9 +9,6 @@ interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<
   isWrapping?: boolean;
 }
 
-const SINGLE_LINE_LENGTH = 28;
-const MAX_LINE_COUNT = 4;
-
 /** A `TextField` bound to one field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues>({
   control,
@@ -29,7 +26,6 @@ export function FormTextField<Values extends FieldValues>({
       {...(isWrapping && {
         multiline: true,
         submitBehavior: 'blurAndSubmit',
-        numberOfLines: Math.min(MAX_LINE_COUNT, Math.floor(value.length / SINGLE_LINE_LENGTH) + 1),
       })}
       ref={ref}
       value={value}

@@ -64,28 +64,30 @@ export function IocListsScreen(): ReactElement {
       actions={<HeaderButton icon="logo-rss" label="Feed sources" onPress={() => router.push('/feeds')} />}
       banner={<OfflineBanner consequence="Your lists still work." />}
     >
-      <ScrollView aria-hidden={isMenuOpen} contentContainerStyle={styles.content}>
-        {!lists && <QueryFallback query={listsQuery} />}
-        {lists?.length === 0 && <NoLists actions={addActions} />}
-        {lists && lists.length > 0 && (
-          <>
-            <RowCard>
-              {lists.map((list) => (
-                <IocListRow
-                  key={list.id}
-                  list={list}
-                  feed={feeds.find(({ feed }) => feed.id === list.feedId)?.feed}
-                  now={now}
-                  onEdit={() => setSheet({ name: 'listSettings', list })}
-                />
-              ))}
-            </RowCard>
-            <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-              {describeCoverage(lists)}
-            </AppText>
-          </>
-        )}
-      </ScrollView>
+      <View aria-hidden={isMenuOpen} style={styles.scrollArea}>
+        <ScrollView contentContainerStyle={styles.content}>
+          {!lists && <QueryFallback query={listsQuery} />}
+          {lists?.length === 0 && <NoLists actions={addActions} />}
+          {lists && lists.length > 0 && (
+            <>
+              <RowCard>
+                {lists.map((list) => (
+                  <IocListRow
+                    key={list.id}
+                    list={list}
+                    feed={feeds.find(({ feed }) => feed.id === list.feedId)?.feed}
+                    now={now}
+                    onEdit={() => setSheet({ name: 'listSettings', list })}
+                  />
+                ))}
+              </RowCard>
+              <AppText variant="caption" color="secondaryText" style={styles.footnote}>
+                {describeCoverage(lists)}
+              </AppText>
+            </>
+          )}
+        </ScrollView>
+      </View>
       <AddMenu actions={addActions} isOpen={isMenuOpen} setIsOpen={setIsMenuOpen} />
       {sheet?.name === 'newList' && <NewListSheet onClose={closeSheet} />}
       {sheet?.name === 'addFeed' && <FeedSheet onClose={closeSheet} onAdded={() => router.push('/feeds')} />}
@@ -124,6 +126,7 @@ function describeCoverage(lists: IocList[]): string {
 }
 
 const styles = StyleSheet.create({
+  scrollArea: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
   noLists: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   footnote: { paddingHorizontal: spacing.xs },
