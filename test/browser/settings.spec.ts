@@ -38,6 +38,16 @@ test('a restored file is exported again, on expo-sqlite', async ({ page, openApp
   expect(exportedFile).toEqual({ ...file, exportedAt: expect.any(Number) });
 });
 
+test('Delete all data completes on expo-sqlite', async ({ page, openApp }) => {
+  await openApp();
+  await navigateTo(page, '/settings');
+
+  await press(page, /^Delete all data/);
+  await press(page, /^Delete all$/);
+
+  await expect(page.getByText('All your data was deleted')).toBeVisible();
+});
+
 test('first run follows a swipe and ends in the shield’s setup', async ({ page, openApp }) => {
   await openApp({ isOnboarded: false });
 
