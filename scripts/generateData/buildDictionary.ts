@@ -1,4 +1,5 @@
 import { getKeywords } from '../../src/core/data/keywords';
+import { findNameByTypo } from '../../src/core/rules/analysis/findMistypedDomain';
 import { findSimilarName, getProtectedNames } from '../../src/core/rules/analysis/protectedNames';
 import { listEnglishWords } from './listEnglishWords';
 
@@ -15,6 +16,7 @@ export function buildDictionary(): string[] {
   );
   const containedTokenPattern = new RegExp(containedTokens.join('|'));
   return listEnglishWords().filter(
-    (word) => names.has(word) || containedTokenPattern.test(word) || findSimilarName(word),
+    (word) =>
+      names.has(word) || containedTokenPattern.test(word) || findSimilarName(word) || findNameByTypo(word),
   );
 }

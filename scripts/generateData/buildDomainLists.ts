@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import icons from 'simple-icons/icons.json';
 import { parse as parseHostname } from 'tldts';
 import topSites from 'top-sites';
-import { getFirstLabel } from '../../src/core/data/brands';
+import { findBrandByDomain, getFirstLabel } from '../../src/core/data/brands';
 import type { TopDomains } from '../../src/core/data/popularDomains';
 import { listEnglishWords } from './listEnglishWords';
 
@@ -32,14 +32,15 @@ export function buildTopDomains(): TopDomains {
   };
 }
 
-/** An icon's source is the product's own site only if the domain has the product's name. */
+/** An icon's source is the product's own site only if the domain has the product's name. Other lists' domains are left out. */
 export function buildProductDomains(): string[] {
   const domains = icons.flatMap(({ slug, source }) => {
     const domain = findSiteDomain(source);
     const names = [domain?.split('.')[0]?.replace(/-/g, ''), domain?.replace(/\./g, 'dot')];
     return domain && names.includes(slug) ? [domain] : [];
   });
-  return sortUnique(domains);
+  const topDomains = new Set(Object.values(buildTopDomains()).flat());
+  return sortUnique(domains).filter((domain) => !topDomains.has(domain) && !findBrandByDomain(domain));
 }
 
 export function buildShorteners(): string[] {

@@ -1,4 +1,4 @@
-import { listParentDomains } from '../url/hosts';
+import { getSite, listParentDomains } from '../url/hosts';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { createLazyValue } from './createLazyValue';
 import { removeWwwLabel, truncateHostname } from './hostnames';
@@ -15,7 +15,7 @@ export interface Hosting {
   providerDomain: string;
 }
 
-type ListName = 'hostingDomains' | 'pageHosts' | 'documentHosts';
+type ListName = 'hostingDomains' | 'pageHosts' | 'documentHosts' | 'fileHostDomains' | 'firstPartySuffixes';
 
 const getHostLists = createLazyValue((): Record<ListName, Set<string>> => {
   const lists: Record<ListName, string[]> = require('../../../assets/data/sharedHosts.json');
@@ -23,12 +23,18 @@ const getHostLists = createLazyValue((): Record<ListName, Set<string>> => {
     hostingDomains: new Set(lists.hostingDomains),
     pageHosts: new Set(lists.pageHosts),
     documentHosts: new Set(lists.documentHosts),
+    fileHostDomains: new Set(lists.fileHostDomains),
+    firstPartySuffixes: new Set(lists.firstPartySuffixes),
   };
 });
 
-/** `hostingDomains` adds the providers that the private section of the Public Suffix List lacks. */
+/**
+ * `hostingDomains` adds the providers that the private section of the Public Suffix List lacks.
+ * `firstPartySuffixes` removes the entries of that section that hold only their owner's sites.
+ */
 export function findHosting(url: ParsedUrl): Hosting | undefined {
-  const { hostingDomains, pageHosts, documentHosts } = getHostLists();
+  const { hostingDomains, pageHosts, documentHosts, firstPartySuffixes } = getHostLists();
+  if (firstPartySuffixes.has(url.publicSuffix)) return undefined;
   const hostname = removeWwwLabel(truncateHostname(url.hostname));
   if (pageHosts.has(hostname)) return { kind: 'pageHost', providerDomain: hostname };
   if (documentHosts.has(hostname) || hostingDomains.has(hostname)) {
@@ -51,4 +57,9 @@ export function isSharedHost(url: ParsedUrl): boolean {
 /** True for a shared host, and for one customer's subdomain of a hosting provider. */
 export function isUserContentHost(url: ParsedUrl): boolean {
   return findHosting(url) !== undefined;
+}
+
+/** True for a listed site that also serves its users' uploads, such as `github.com`. */
+export function isFileHost(url: ParsedUrl): boolean {
+  return getHostLists().fileHostDomains.has(getSite(url));
 }

@@ -5,7 +5,8 @@ const RESTRICTED_SUFFIX_PATTERN =
   /(?:^|\.)(?:gov|mil|edu|int|bank|(?:gov|gouv|gob|govt|mil|edu)\.(?!cc|co$|eu|io|me$|ws)[a-z]{2}|go\.(?:jp|kr|th|id)|ac\.(?:uk|jp|kr|nz|at|be|il|in|za|th)|(?:nhs|police|sch)\.uk|lg\.jp|gc\.ca|gv\.at|admin\.ch|bank\.in|k12\.[a-z]{2}\.us)$/;
 
 /** `com.ng`, `co.ke` and the like, except under codes that are sold to anyone as generic endings. */
-const COMMERCIAL_COUNTRY_SUFFIX_PATTERN = /^com?\.(?!cc|cm|de|io|me|nl|pw|ru|se|tk|ws)[a-z]{2}$/;
+const COMMERCIAL_COUNTRY_SUFFIX_PATTERN =
+  /^com?\.(?!cc|cm|de|gp|io|me|nf|nl|nr|nu|pw|ru|se|tk|tv|vu|ws)[a-z]{2}$/;
 
 const getSuffixes = createLazyValue(() => {
   const lists: Record<'abused' | 'country', string[]> = require('../../../assets/data/topLevelDomains.json');

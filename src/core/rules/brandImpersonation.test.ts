@@ -3,6 +3,7 @@ import { findFinding } from '../../../test/support/evaluateLink';
 test.each([
   ['paypal-support.example', 'paypal', 'paypal.com'],
   ['paypalverify.example', 'paypal', 'paypal.com'],
+  ['paypalcom.example', 'paypal', 'paypal.com'],
   ['myusps.example', 'usps', 'usps.com'],
   ['usps.parcels.example', 'usps', 'usps.com'],
   ['netflix.top', 'netflix', 'netflix.com'],
@@ -19,6 +20,7 @@ test.each([
 test.each([
   ['chase-verify.example', 'chase', 'chase.com'],
   ['chase.secure-check.example', 'chase', 'chase.com'],
+  ['chase-alerts.example', 'chase', 'chase.com'],
   ['ups-parcel-fee.example', 'ups', 'ups.com'],
   ['apple-help.pages.dev', 'apple', 'apple.com'],
 ])('flags an ambiguous name with a strong signal: %s', (link, deceptiveText, domain) => {

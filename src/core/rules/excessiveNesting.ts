@@ -1,6 +1,6 @@
 import type { StaticRule } from './StaticRule';
 
-/** Without this, enough wrappers around a link would push it past the scan's limit and out of sight. */
+/** Without this, enough wrappers around a link would push it past `MAX_EMBEDDED_URL_COUNT`, unscanned. */
 export const excessiveNestingRule: StaticRule = {
   id: 'excessive-nesting',
   category: 'structure',

@@ -17,3 +17,7 @@ test.each(['files.example/report.pdf', 'files.example/about-apk', 'library.examp
     expect(findFinding(link, 'executable-download')).toBeUndefined();
   },
 );
+
+test('forces Suspicious for an upload to a well-known file host', () => {
+  expect(getVerdict('https://github.com/someone/tool/releases/download/v1/Bank.apk')).toBe('suspicious');
+});

@@ -1,3 +1,4 @@
+import { isFileHost } from '../data/sharedHosts';
 import { decodeQueryComponent } from '../url/query';
 import type { StaticRule } from './StaticRule';
 
@@ -18,13 +19,13 @@ export const executableDownloadRule: StaticRule = {
     const isServerProgram = url.search !== '' && /\/(?:cgi|scripts|bin)/i.test(url.pathname);
     const extension = androidExtension ?? (isServerProgram ? undefined : PROGRAM_PATTERN.exec(fileName)?.[0]);
     if (!extension) return undefined;
-    const isWellKnownSite = siteKind === 'official' || siteKind === 'popular';
+    const isFromListedPublisher = (siteKind === 'official' || siteKind === 'popular') && !isFileHost(url);
     const subject = androidExtension ? 'an app' : 'a program';
     return {
       title: `Downloads ${subject}`,
       detail: `The link is to a ${extension} file, which installs software from outside an app store. Install it only if you asked for it.`,
       reason: `This link downloads ${subject} from outside an app store.`,
-      ...(isWellKnownSite ? { severity: 'low' } : { minimumVerdict: 'suspicious' }),
+      ...(isFromListedPublisher ? { severity: 'low' } : { minimumVerdict: 'suspicious' }),
     };
   },
 };

@@ -7,6 +7,7 @@ import { disguisedIpRule } from './disguisedIp';
 import { embeddedDomainRule } from './embeddedDomain';
 import { excessiveNestingRule } from './excessiveNesting';
 import { executableDownloadRule } from './executableDownload';
+import { hiddenPageRule } from './hiddenPage';
 import { hostKeywordRule } from './hostKeyword';
 import { internationalHostRule } from './internationalHost';
 import { ipHostRule } from './ipHost';
@@ -39,6 +40,7 @@ export function createStaticRules(getModel: (() => Model) | null): StaticRule[] 
     disguisedIpRule,
     executableDownloadRule,
     sharedHostingRule,
+    hiddenPageRule,
     excessiveNestingRule,
     ...(getModel ? [createScamResemblanceRule(getModel)] : []),
     hostKeywordRule,

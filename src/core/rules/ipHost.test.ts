@@ -11,3 +11,7 @@ test('forces Suspicious', () => {
 test.each(['203.0.113.7.example'])('ignores digits in a name: %s', (link) => {
   expect(findFinding(link, 'ip-host')).toBeUndefined();
 });
+
+test('says that a private address is on a local network', () => {
+  expect(findFinding('http://192.168.1.1/', 'ip-host').detail).toContain('local network');
+});

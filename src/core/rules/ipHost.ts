@@ -1,3 +1,4 @@
+import { isPrivateAddress } from '../url/hosts';
 import type { StaticRule } from './StaticRule';
 
 export const ipHostRule: StaticRule = {
@@ -8,7 +9,9 @@ export const ipHostRule: StaticRule = {
     if (!url.isIp) return undefined;
     return {
       title: 'Numbers instead of a name',
-      detail: `This link goes to the bare IP address ${url.hostname}. Real companies use a name.`,
+      detail: isPrivateAddress(url.hostname)
+        ? `${url.hostname} is an address on a local network, such as your router’s. Open it only if you know the device.`
+        : `This link goes to the bare IP address ${url.hostname}. Real companies use a name.`,
       reason: 'This link goes to a bare IP address.',
       minimumVerdict: 'suspicious',
     };

@@ -15,7 +15,12 @@ test.each([
   ['steamcomunlty.example', 'steamcomunlty', 'steampowered.com'],
   ['wikipedla.org', 'wikipedla', 'wikipedia.org'],
   ['githb.com', 'githb', 'github.com'],
-  ['paypal.co', 'paypal.co', 'paypal.com'],
+  ['ebya.com', 'ebya', 'ebay.com'],
+  ['uspss.com', 'uspss', 'usps.com'],
+  ['yaho.com', 'yaho', 'yahoo.com'],
+  ['discrod.com', 'discrod', 'discord.com'],
+  ['pay.pal.com', 'pay.pal', 'paypal.com'],
+  ['paypal.cm', 'paypal.cm', 'paypal.com'],
   ['micros0ft.shop.example', 'micros0ft', 'microsoft.com'],
 ])('names the imitated site: %s', (link, deceptiveText, domain) => {
   expect(findFinding(link, 'lookalike')).toMatchObject({
@@ -50,4 +55,15 @@ test.each([
   ['netflx.example', '“netflx” is a slight misspelling of “netflix”.'],
 ])('explains the difference in %s', (link, explanation) => {
   expect(findFinding(link, 'lookalike').detail).toContain(explanation);
+});
+
+test.each(['dhlexpress.example', 'posti.example', 'etransfer.example', 'ebya.example', 'google.co'])(
+  'ignores another name that shares most letters: %s',
+  (link) => {
+    expect(findFinding(link, 'lookalike')).toBeUndefined();
+  },
+);
+
+test('does not claim to know who owns the site', () => {
+  expect(findFinding('paypal.cm', 'lookalike').detail).toContain('This is not a known address of PayPal.');
 });

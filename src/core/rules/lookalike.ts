@@ -15,7 +15,7 @@ function describeConfusable(text: string, name: string): string {
 }
 
 function describeDifference({ kind, text, name }: Lookalike): string {
-  if (text.replace(/-/g, '') === name.token) return `“${text}” is made to look like an official address.`;
+  if (text.replace(/[-.]/g, '') === name.token) return `“${text}” is made to look like an official address.`;
   if (kind === 'confusable') return describeConfusable(text, name.token);
   return `“${text}” is a slight misspelling of “${kind === 'suffix' ? name.owner.domain : name.token}”.`;
 }
@@ -29,7 +29,7 @@ export const lookalikeRule: StaticRule = {
     const { owner, isBrand } = lookalike.name;
     return {
       title: `Looks like ${owner.domain}`,
-      detail: `${describeDifference(lookalike)} This site does not belong to ${owner.name}.`,
+      detail: `${describeDifference(lookalike)} This is not a known address of ${owner.name}.`,
       // A top site's name is its domain, which a lock screen would turn into a link.
       reason: isBrand ? `This link pretends to be ${owner.name}.` : 'This link imitates a well-known site.',
       evidence: { deceptiveText: lookalike.text, imitatedBrand: owner },

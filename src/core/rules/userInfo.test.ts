@@ -19,3 +19,10 @@ test.each(['https://social.example/@name', 'https://shop.example/?email=a@b.exam
     expect(findFinding(link, 'user-info')).toBeUndefined();
   },
 );
+
+test.each(['https://www.chase.com:login@shop.example/', 'https://secure.chase.com%2Fsignin@shop.example/'])(
+  'names the brand although more text follows its address: %s',
+  (link) => {
+    expect(findFinding(link, 'user-info').evidence.imitatedBrand.name).toBe('Chase');
+  },
+);

@@ -1,5 +1,6 @@
 import { findBrandByDomain } from '../data/brands';
-import { removeWwwLabel } from '../data/hostnames';
+import { truncateHostname } from '../data/hostnames';
+import { listParentDomains } from '../url/hosts';
 import type { StaticRule } from './StaticRule';
 
 export const userInfoRule: StaticRule = {
@@ -8,7 +9,9 @@ export const userInfoRule: StaticRule = {
   severity: 'high',
   evaluateUrl({ url }) {
     if (url.userInfo === '') return undefined;
-    const brand = findBrandByDomain(removeWwwLabel(url.userInfo.toLowerCase()));
+    // A password or a false path may follow the name: `paypal.com:login`, `paypal.com%2Fsignin`.
+    const falseHost = url.userInfo.toLowerCase().replace(/[^a-z0-9.-].*/, '');
+    const brand = listParentDomains(truncateHostname(falseHost)).map(findBrandByDomain).find(Boolean);
     return {
       title: 'Hides the real site behind “@”',
       detail: `Browsers ignore everything before the “@”. This link really goes to ${url.unicodeHostname}.`,

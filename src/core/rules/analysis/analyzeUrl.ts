@@ -36,7 +36,7 @@ export interface AnalyzedUrl {
   /** The public suffix, or the hosting provider's domain. */
   suffix: string;
   hasAbusedTopLevelDomain: boolean;
-  /** The labels that an impostor could have chosen, from left to right, without a leading `www`. */
+  /** The labels that an attacker could have chosen, from left to right, without a leading `www`. */
   labels: HostLabel[];
   /** The label that names the site, unless the site is listed. */
   siteLabel: HostLabel | undefined;

@@ -1,15 +1,14 @@
 import { isDictionaryWord } from '../../data/dictionary';
 import { getKeywords } from '../../data/keywords';
 import type { HostLabel } from './analyzeUrl';
-import { findSimilarName, getProtectedNames, type ProtectedName, type SimilarName } from './protectedNames';
+import { findMistypedDomain } from './findMistypedDomain';
+import { findSimilarName, type ProtectedName, type SimilarName } from './protectedNames';
 import { getSkeleton } from './skeleton';
 
 /** Names this short are confusable with too many abbreviations: `a01` and `aol`. */
 const MAX_ABBREVIATION_LENGTH = 3;
 /** A name this long is still recognized with a different first letter: `nicrosoft`. */
 const MIN_DISTINCTIVE_LENGTH = 8;
-/** Suffixes that are one slip from `com`. */
-const MISTYPED_COM_SUFFIXES = ['cm', 'co', 'om', 'con', 'cam', 'corn'];
 
 export interface Lookalike {
   name: ProtectedName;
@@ -45,13 +44,6 @@ function isImitation({ token, name, isConfusable }: SimilarName, label: HostLabe
   return isWholeSiteName && hasSameSuffix && token[0] === name.token[0] && !isDictionaryWord(name.token);
 }
 
-function findMistypedSuffix(label: HostLabel | undefined, suffix: string): Lookalike | undefined {
-  if (!label || label.isSubdomain || !MISTYPED_COM_SUFFIXES.includes(suffix)) return undefined;
-  const name = getProtectedNames().get(label.text);
-  if (!name || name.isAmbiguous || name.owner.domain !== `${label.text}.com`) return undefined;
-  return { name, text: `${label.text}.${suffix}`, kind: 'suffix' };
-}
-
 export function findLookalike(labels: HostLabel[], suffix: string): Lookalike | undefined {
   for (const label of labels) {
     const imitation = label.similarNames.find((similarName) => isImitation(similarName, label, suffix));
@@ -62,5 +54,5 @@ export function findLookalike(labels: HostLabel[], suffix: string): Lookalike | 
       kind: imitation.isConfusable ? 'confusable' : 'misspelling',
     };
   }
-  return findMistypedSuffix(labels.at(-1), suffix);
+  return findMistypedDomain(labels, suffix);
 }

@@ -6,7 +6,7 @@ import type { BrandReference } from '../../model/finding';
 import { getSkeleton } from './skeleton';
 
 const MIN_TOP_SITE_NAME_LENGTH = 5;
-const MIN_LENGTH_FOR_ONE_EDIT = 6;
+export const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
 
 export interface ProtectedName {
@@ -62,7 +62,7 @@ const getNameIndex = createLazyValue(() => {
   return { namesBySkeleton, namesByIndexKey };
 });
 
-/** True for `amzaon` and `amazon`. Levenshtein distance counts that as two edits, but it is one slip. */
+/** True for `amzaon` and `amazon`. Levenshtein distance counts that as two edits, but it is one typo. */
 function isTransposition(first: string, second: string): boolean {
   if (first.length !== second.length) return false;
   let index = 0;
@@ -74,8 +74,12 @@ function isTransposition(first: string, second: string): boolean {
   );
 }
 
-function isMisspelling(skeleton: string, name: ProtectedName): boolean {
-  const maxEditCount = skeleton.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : getMaxEditCount(name);
+function isMisspelling(token: string, skeleton: string, name: ProtectedName): boolean {
+  // Too little of a short token is left to allow a confusable letter as well as an edit: `posti` and `postnl`.
+  if (token.length < MIN_LENGTH_FOR_ONE_EDIT) return distance(token, name.token) === 1;
+  // Two edits at the start make another name with the same ending: `dhlexpress` and `aliexpress`.
+  const allowsTwoEdits = skeleton.length >= MIN_LENGTH_FOR_TWO_EDITS && skeleton[0] === name.skeleton[0];
+  const maxEditCount = allowsTwoEdits ? getMaxEditCount(name) : 1;
   if (Math.abs(skeleton.length - name.skeleton.length) > maxEditCount) return false;
   return distance(skeleton, name.skeleton) <= maxEditCount || isTransposition(skeleton, name.skeleton);
 }
@@ -96,7 +100,7 @@ export function findSimilarName(token: string): SimilarName | undefined {
   if (confusableName) return { token, name: confusableName, isConfusable: true };
   if (skeleton.length < MIN_LENGTH_FOR_ONE_EDIT - 1) return undefined;
   for (const key of listIndexKeys(skeleton)) {
-    const name = namesByIndexKey.get(key)?.find((candidate) => isMisspelling(skeleton, candidate));
+    const name = namesByIndexKey.get(key)?.find((candidate) => isMisspelling(token, skeleton, candidate));
     if (name) return { token, name, isConfusable: false };
   }
   return undefined;

@@ -7,34 +7,33 @@ import { getProtectedNames } from './protectedNames';
 /** Shorter keywords, such as `id` and `pay`, start or end too many unrelated words. */
 const MIN_AFFIX_LENGTH = 5;
 
-const getAffixPatterns = createLazyValue(() => {
-  const alternatives = [...getKeywords().all]
-    .filter((keyword) => keyword.length >= MIN_AFFIX_LENGTH)
-    .sort((first, second) => second.length - first.length)
-    .join('|');
+/** Two patterns, for a keyword at the start and at the end of a word. Each captures both parts. */
+function createAffixPatterns(keywords: string[]): RegExp[] {
+  const alternatives = keywords.sort((first, second) => second.length - first.length).join('|');
   return [new RegExp(`^(${alternatives})(.{3,})$`), new RegExp(`^(.{3,}?)(${alternatives})$`)];
-});
-
-/** Beside a brand's exact name, a short keyword is no accident: `dhlpay`, `myusps`. */
-const getBrandAffixPattern = createLazyValue(() => {
-  const alternatives = [...getKeywords().all]
-    .filter((keyword) => keyword.length < MIN_AFFIX_LENGTH)
-    .join('|');
-  return new RegExp(`^(${alternatives})(.{3,})$|^(.{3,})(${alternatives})$`);
-});
-
-function splitBrandAffix(word: string): string[] {
-  const parts = getBrandAffixPattern().exec(word)?.slice(1).filter(Boolean);
-  return parts?.some((part) => findBrandName(part)?.isAmbiguous === false) ? parts : [word];
 }
+
+const getAffixPatterns = createLazyValue(() => {
+  const keywords = [...getKeywords().all];
+  return {
+    longKeywordPatterns: createAffixPatterns(keywords.filter(({ length }) => length >= MIN_AFFIX_LENGTH)),
+    shortKeywordPatterns: createAffixPatterns(keywords.filter(({ length }) => length < MIN_AFFIX_LENGTH)),
+  };
+});
 
 function splitOffKeywords(word: string): string[] {
   if (getKeywords().all.has(word) || getProtectedNames().has(word) || isDictionaryWord(word)) return [word];
-  for (const pattern of getAffixPatterns()) {
-    const match = pattern.exec(word);
-    if (match) return match.slice(1).flatMap(splitOffKeywords);
+  const { longKeywordPatterns, shortKeywordPatterns } = getAffixPatterns();
+  for (const pattern of longKeywordPatterns) {
+    const parts = pattern.exec(word)?.slice(1);
+    if (parts) return parts.flatMap(splitOffKeywords);
   }
-  return splitBrandAffix(word);
+  // Beside a brand's exact name, a short keyword is deliberate: `dhlpay`, `myusps`.
+  for (const pattern of shortKeywordPatterns) {
+    const parts = pattern.exec(word)?.slice(1);
+    if (parts?.some((part) => findBrandName(part)?.isAmbiguous === false)) return parts;
+  }
+  return [word];
 }
 
 /** Splits a host label or a path segment: `my-paypa1login` gives `['my', 'paypa1', 'login']`. */
