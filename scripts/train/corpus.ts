@@ -17,6 +17,8 @@ export interface CorpusRow {
   source: string;
   isPhishing: boolean;
   fold: number;
+  /** True for a row that training generated. It is never scored. */
+  isSynthetic?: boolean;
 }
 
 export interface Corpus {

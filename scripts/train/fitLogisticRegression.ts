@@ -2,7 +2,7 @@ import { WEIGHT_COUNT, type FeatureVector } from '../../src/core/classifier/Feat
 import { createRandom } from './createRandom';
 
 const SEED = 1;
-const EPOCH_COUNT = 5;
+const EPOCH_COUNT = 6;
 /** The result is the mean of the weights after each of the last epochs, which evens out the order of examples. */
 const AVERAGED_EPOCH_COUNT = 2;
 const LEARNING_RATE = 0.15;
@@ -21,14 +21,14 @@ export interface Example {
 function updateWeights(weights: Float64Array, squaredGradients: Float64Array, example: Example): void {
   const { indexes, values } = example.features;
   let logit = 0;
-  for (let position = 0; position < indexes.length; position += 1) {
-    logit += weights[indexes[position]!]! * values[position]!;
+  for (let featureIndex = 0; featureIndex < indexes.length; featureIndex += 1) {
+    logit += weights[indexes[featureIndex]!]! * values[featureIndex]!;
   }
   const error = example.importance * (1 / (1 + Math.exp(-logit)) - Number(example.isPhishing));
   if (Math.abs(error) < NEGLIGIBLE_ERROR) return;
-  for (let position = 0; position < indexes.length; position += 1) {
-    const index = indexes[position]!;
-    const gradient = error * values[position]!;
+  for (let featureIndex = 0; featureIndex < indexes.length; featureIndex += 1) {
+    const index = indexes[featureIndex]!;
+    const gradient = error * values[featureIndex]!;
     squaredGradients[index]! += gradient * gradient;
     weights[index]! -= (LEARNING_RATE * gradient) / Math.sqrt(squaredGradients[index]!);
   }

@@ -1,5 +1,5 @@
 // Usage: npm run train -- CORPUS_DIRECTORY
-// Writes the classifier's weights and threshold. The test fold is never read.
+// Writes the classifier's weights and threshold. The test fold is not used.
 import { writeGeneratedData } from '../generateData/writeGeneratedData';
 import { readCorpus } from './corpus';
 import { prepareTrainingRows, trainModel } from './trainModel';

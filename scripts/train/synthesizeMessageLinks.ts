@@ -1,10 +1,11 @@
 // The corpus has no benign link of the kinds that messages carry, so a model trained on it alone learns that
-// "login", "bank" and random tokens mean phishing. These examples put such shapes on benign training domains.
+// "login", "bank" and random tokens mean phishing, as do free hosting and words like "apple".
+// These examples put such shapes on the names of benign training domains.
 import { normalizeUrl } from '../../src/core/url/normalizeUrl';
 import { DEVELOPMENT_FOLDS, getFold, type CorpusRow } from './corpus';
 import { createRandom, type Random } from './createRandom';
 
-export const SYNTHETIC_SOURCE = 'synthetic';
+const SYNTHETIC_SOURCE = 'synthetic';
 
 const SEED = 2;
 
@@ -33,6 +34,10 @@ const WORD_LISTS: Record<string, string> = {
     'bank bank banking cu fcu credit creditunion federal savings trust financial insurance pay health medical clinic energy post express ' +
     'accounting accountants finance security services',
   qualifier: 'group online city nord west berlin paris madrid milano',
+  commonWord: 'apple chase orange target visa steam square phantom ledger spectrum vanguard outlook ups line',
+  hostingSuffix: 'github.io pages.dev vercel.app netlify.app wixsite.com blogspot.com web.app',
+  provider: 'paypal stripe klarna google microsoft apple facebook',
+  personalPage: 'about blog portfolio projects photos rsvp events menu contact resume',
   shortSuffix: 'co me ly to io it in gl gd link app us ms st',
   countrySuffix: 'cn com.cn jp co.jp co.kr com.tw in co.id com.br com.mx es it fr de pl ru com.tr vn co.za',
 };
@@ -60,6 +65,8 @@ const TEMPLATES = [
   '{service}.{name}{sector}.{suffix}/{area}/{action}',
   '{name}-{sector}.{suffix}/',
   'www.{name}.{countrySuffix}{path}',
+  'www.{commonWord}-{name}.{suffix}{path}',
+  '{name}.{hostingSuffix}/{personalPage}',
   '{shortName}.{shortSuffix}/{shortToken}',
   '{mail}.{domain}/{trackerPath}',
   '{mail}.{mail}.{domain}/{trackerPath}',
@@ -79,7 +86,7 @@ const TRACKER_PATHS = [
   'r/?id={shortToken}',
 ];
 
-/** The paths of widely installed sign-on software: Shibboleth, Keycloak, CAS, AD FS, OpenAM and WordPress. */
+/** The account pages of widely installed software, from Shibboleth and Keycloak to WordPress, phpBB and Moodle. */
 const SIGN_ON_PATHS = [
   'idp/profile/SAML2/Redirect/SSO?execution=e1s1',
   'auth/realms/{shortName}/protocol/openid-connect/auth?client_id={area}',
@@ -88,6 +95,12 @@ const SIGN_ON_PATHS = [
   'adfs/ls/?SAMLRequest={longToken}',
   '{area}/XUI/#login',
   'wp-login.php?action=rp&key={longToken}&login={shortName}',
+  'wp-admin/post.php?post={number}&action=edit',
+  'ucp.php?mode={action}',
+  'login/index.php',
+  '{action}/{provider}',
+  '{area}/{provider}/callback?code={token}',
+  'index.php?route=account/{action}',
 ];
 
 function createText(random: Random, alphabet: string, minLength: number, maxLength: number): string {
@@ -141,10 +154,11 @@ export function synthesizeMessageLinks(rows: CorpusRow[], linkCount: number): Co
   const baseRows = rows.filter(
     ({ isPhishing, url }) => !isPhishing && url.registrableDomain && !url.isPrivateSuffix,
   );
-  return Array.from({ length: linkCount })
-    .flatMap(
-      () => normalizeUrl(expandTemplate(random.pickItem(TEMPLATES), random.pickItem(baseRows), random)) ?? [],
-    )
-    .map((url) => ({ url, source: SYNTHETIC_SOURCE, isPhishing: false, fold: getFold(url) }))
-    .filter(({ fold }) => DEVELOPMENT_FOLDS.includes(fold));
+  return Array.from({ length: linkCount }).flatMap(() => {
+    const baseRow = random.pickItem(baseRows);
+    const url = normalizeUrl(expandTemplate(random.pickItem(TEMPLATES), baseRow, random));
+    if (!url || !DEVELOPMENT_FOLDS.includes(getFold(url))) return [];
+    // The link repeats the name and path of `baseRow`, so it must be held out whenever that row is.
+    return [{ url, source: SYNTHETIC_SOURCE, isPhishing: false, fold: baseRow.fold, isSynthetic: true }];
+  });
 }

@@ -58,3 +58,19 @@ test('the model ranks an unseen phishing link above an unseen benign one', () =>
 
   expect(getLogit('zqx999.net/kit/panel.php')).toBeGreaterThan(getLogit('garden999.org/roses'));
 });
+
+test('a synthetic link is in the fold of the domain whose name it repeats', () => {
+  const getSiteName = (row) => /garden\d+(?=\.)/.exec(row.url.hostname)?.[0];
+  const foldsBySiteName = new Map(corpus.developmentRows.map((row) => [getSiteName(row), row.fold]));
+  const syntheticRows = trainingRows.filter((row) => row.isSynthetic && getSiteName(row));
+
+  expect(syntheticRows.length).toBeGreaterThan(0);
+  expect(syntheticRows.filter((row) => row.fold !== foldsBySiteName.get(getSiteName(row)))).toEqual([]);
+});
+
+test('leaving out a source also leaves out the synthetic links made from its paths', () => {
+  const kitRows = trainingRows.filter((row) => row.url.pathname === '/kit/panel.php');
+
+  expect(kitRows.some((row) => row.isSynthetic)).toBe(true);
+  expect(new Set(kitRows.map((row) => row.source))).toEqual(new Set(['phishing-kits']));
+});

@@ -7,15 +7,22 @@ import { evaluateRules } from '../../src/core/rules/evaluateStaticRules';
 import { assessFindings } from '../../src/core/scoring/assessFindings';
 import { DEVELOPMENT_FOLDS, type CorpusRow } from './corpus';
 import { fitLogisticRegression } from './fitLogisticRegression';
-import { SYNTHETIC_SOURCE, synthesizeMessageLinks } from './synthesizeMessageLinks';
+import { synthesizeHackedSiteLinks } from './synthesizeHackedSiteLinks';
+import { synthesizeMessageLinks } from './synthesizeMessageLinks';
 
 /** For the rules and the classifier together. The product's bound is 1%; the rest is margin for unseen links. */
-const TARGET_FALSE_POSITIVE_RATE = 0.0075;
+const TARGET_FALSE_POSITIVE_RATE = 0.0072;
 const SYNTHETIC_LINK_COUNT = 14_000;
 const MAX_QUANTIZED_WEIGHT = 127;
 
-/** The small sources that are nearest to today's messages count for more. Every other source counts as 1. */
-const IMPORTANCE_BY_SOURCE: Record<string, number> = { 'phishing-phishtank': 6, 'benign-accountpages': 3 };
+/** Small sources count for more, so that the large ones do not outweigh them. Every other source counts as 1. */
+const IMPORTANCE_BY_SOURCE: Record<string, number> = {
+  'phishing-phishtank': 4,
+  'benign-accountpages': 2,
+  'benign-hannousse': 2,
+};
+const SYNTHETIC_PHISHING_IMPORTANCE = 1.5;
+const SYNTHETIC_BENIGN_IMPORTANCE = 0.5;
 
 export interface TrainingRow extends CorpusRow {
   /** Undefined for a URL that the classifier does not judge. */
@@ -29,13 +36,18 @@ export interface TrainingResult {
   flaggedRatesBySource: Map<string, number>;
 }
 
-/** Adds the synthetic message links, and computes everything that does not depend on the weights. */
+/** Adds the synthetic links, and computes everything that does not depend on the weights. */
 export function prepareTrainingRows(
   developmentRows: CorpusRow[],
   syntheticLinkCount: number = SYNTHETIC_LINK_COUNT,
 ): TrainingRow[] {
   const rules = createStaticRules(null);
-  return [...developmentRows, ...synthesizeMessageLinks(developmentRows, syntheticLinkCount)].map((row) => {
+  const rows = [
+    ...developmentRows,
+    ...synthesizeMessageLinks(developmentRows, syntheticLinkCount),
+    ...synthesizeHackedSiteLinks(developmentRows),
+  ];
+  return rows.map((row) => {
     const link = analyzeUrl(row.url);
     return {
       ...row,
@@ -45,10 +57,17 @@ export function prepareTrainingRows(
   });
 }
 
+function getImportance({ source, isPhishing, isSynthetic }: TrainingRow): number {
+  if (isSynthetic) return isPhishing ? SYNTHETIC_PHISHING_IMPORTANCE : SYNTHETIC_BENIGN_IMPORTANCE;
+  return IMPORTANCE_BY_SOURCE[source] ?? 1;
+}
+
 function fitQuantizedModel(rows: TrainingRow[], threshold: number): Model {
   const weights = fitLogisticRegression(
-    rows.flatMap(({ features, isPhishing, source }) =>
-      features ? { features, isPhishing, importance: IMPORTANCE_BY_SOURCE[source] ?? 1 } : [],
+    rows.flatMap((row) =>
+      row.features
+        ? { features: row.features, isPhishing: row.isPhishing, importance: getImportance(row) }
+        : [],
     ),
   );
   const scale =
@@ -70,7 +89,7 @@ function crossValidate(rows: TrainingRow[]): { row: TrainingRow; logit: number }
       0,
     );
     return rows
-      .filter((row) => row.fold === tuningFold && row.source !== SYNTHETIC_SOURCE)
+      .filter((row) => row.fold === tuningFold && !row.isSynthetic)
       .map((row) => ({ row, logit: scoreRow(model, row) }));
   });
 }

@@ -1,3 +1,4 @@
+import { isDictionaryWord } from '../data/dictionary';
 import { getKeywords } from '../data/keywords';
 import { getTopLevelDomain } from '../data/topLevelDomains';
 import type { AnalyzedUrl, HostLabel } from '../rules/analysis/analyzeUrl';
@@ -9,12 +10,15 @@ import { segmentWords } from './segmentWords';
 const CLOUD_REGION_PATTERN = /[a-z]+-[a-z]+-\d/;
 const COUNTRY_CODE_LENGTH = 2;
 const MAX_SUBDOMAIN_LENGTH = 60;
+const MAX_SHORT_DOMAIN_LENGTH = 8;
 
 /** Coarse traits of the host. Other features are paired with them, since a linear model learns no interactions itself. */
 export interface HostTraits {
   suffixKind: string;
   nameRandomness: number;
   hasSubdomain: boolean;
+  /** As short as a link shortener's, where a random path is normal. */
+  hasShortDomain: boolean;
 }
 
 function getSuffixKind({ url, siteKind, hasAbusedTopLevelDomain }: AnalyzedUrl): string {
@@ -72,18 +76,19 @@ function addSubdomainFeatures(features: FeatureVector, subdomain: string, traits
   features.addCategory('subdomainStems', countMatches(subdomain, getKeywords().stemPattern, 2));
 }
 
-/** Signs that are too weak for a rule, such as an ambiguous brand name or a distant misspelling. */
-function listLabelSigns({ text, tokens, similarNames, brandMention }: HostLabel): string[] {
-  const { all, credential } = getKeywords();
-  const signs = tokens
+/** Signals that are too weak for a rule, such as an ambiguous brand name or a distant misspelling. */
+function listLabelSignals({ text, tokens, similarNames, brandMention }: HostLabel): string[] {
+  const { all, credential, stemPattern } = getKeywords();
+  const signals = tokens
     .filter((token) => all.has(token))
     .map((token) => `keyword,${credential.has(token)},${tokens.length > 1}`);
-  if (similarNames.some(({ name }) => name.isBrand)) signs.push('similarName');
+  if (similarNames.some(({ name }) => name.isBrand)) signals.push('similarName');
   if (brandMention) {
-    const brandSign = `brand,${brandMention.name.isAmbiguous}`;
-    signs.push(brandSign, `${brandSign},${brandMention.text === text}`);
+    const brandSignal = `brand,${brandMention.name.isAmbiguous},${isDictionaryWord(brandMention.name.token)}`;
+    const hasStem = text.replace(brandMention.text, '').search(stemPattern) !== -1;
+    signals.push(brandSignal, `${brandSignal},exact,${brandMention.text === text}`, `brand,stem,${hasStem}`);
   }
-  return signs;
+  return signals;
 }
 
 export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): HostTraits {
@@ -99,6 +104,7 @@ export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): Hos
     suffixKind,
     nameRandomness: Math.min(Math.floor(measureRandomness(name) / 2), 4),
     hasSubdomain: subdomain !== '',
+    hasShortDomain: name.length + suffix.length <= MAX_SHORT_DOMAIN_LENGTH,
   };
 
   features.addWords('suffix', [suffix], 1);
@@ -107,9 +113,9 @@ export function addHostFeatures(features: FeatureVector, link: AnalyzedUrl): Hos
   addNameFeatures(features, name, suffix, traits);
   addSubdomainFeatures(features, subdomain, traits);
   for (const label of link.labels) {
-    for (const sign of listLabelSigns(label)) {
-      features.addCategory('sign', sign, label.isSubdomain);
-      features.addCategory('sign,suffixKind', sign, suffixKind);
+    for (const signal of listLabelSignals(label)) {
+      features.addCategory('sign', signal, label.isSubdomain);
+      features.addCategory('sign,suffixKind', signal, suffixKind);
     }
   }
   if (link.lookalike || link.embeddedDomain) features.addCategory('imitation');

@@ -1,9 +1,10 @@
 import { getKeywords } from '../data/keywords';
-import { findBrandName } from '../rules/analysis/findBrandMention';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import type { HostTraits } from './addHostFeatures';
+import { addKitFeatures } from './addKitFeatures';
 import { classifyToken, countMatches, EMPTY_TOKEN_CLASS } from './describeText';
 import type { FeatureVector } from './FeatureVector';
+import { measureRandomness } from './letterModel';
 import { segmentWords } from './segmentWords';
 
 const MAX_PATH_LENGTH = 100;
@@ -11,6 +12,8 @@ const MAX_SEGMENT_COUNT = 6;
 const MAX_SEGMENTED_LENGTH = 30;
 const MAX_QUERY_LENGTH = 120;
 const MAX_PARAMETER_COUNT = 4;
+/** A value that is a plain word and not a token: `login_submit`. */
+const QUERY_WORD_PATTERN = /=[a-z_-]{3,20}(?=&|$)/g;
 
 function addPathShapeFeatures(
   features: FeatureVector,
@@ -29,6 +32,10 @@ function addPathShapeFeatures(
   features.addCategory('pathStart,suffixKind', firstClass, isNested, traits.suffixKind);
   features.addCategory('pathStart,nameBits', firstClass, isNested, traits.nameRandomness);
   features.addCategory('pathStart,subdomain', firstClass, isNested, traits.hasSubdomain);
+  features.addCategory('pathStart,shortDomain', firstClass, isNested, traits.hasShortDomain);
+  const bits = Math.min(Math.round(measureRandomness(segments.join('/').toLowerCase())), 9);
+  features.addCategory('pathBits,depth', bits, Math.min(segments.length, 3), traits.hasShortDomain);
+  features.addCategory('pathBits,nameBits', bits, traits.nameRandomness, traits.hasShortDomain);
   features.addCategory('pathDepth', segments.length);
   features.addCategory('pathCoverage,depth', Math.round(coverage * 5), Math.min(segments.length, 3));
   for (const segmentClass of new Set(segmentClasses)) features.addCategory('segmentClass', segmentClass);
@@ -46,14 +53,6 @@ function addPathTextFeatures(features: FeatureVector, path: string): void {
   features.addCategory('pathSlug', slugLength);
   features.addCategory('pathExtension', /\.([a-z]{2,5})$/.exec(text)?.[1] ?? '');
   features.addCategory('pathStems', countMatches(text, getKeywords().stemPattern, 3), isSlug);
-  const brandNames = words.map(findBrandName).filter((name) => name !== undefined);
-  if (brandNames.length > 0) {
-    features.addCategory(
-      'pathBrand',
-      brandNames.every((name) => name.isAmbiguous),
-      isSlug,
-    );
-  }
 }
 
 /** Values are reduced to their class: they are mostly tokens, and differ in every link. */
@@ -73,6 +72,7 @@ function addQueryFeatures(features: FeatureVector, search: string, hasPath: bool
     0.5,
   );
   features.addWords('queryValue', valueClasses, 0.5);
+  features.addWords('queryWord', search.slice(0, MAX_QUERY_LENGTH).match(QUERY_WORD_PATTERN) ?? [], 0.5);
 }
 
 export function addPathFeatures(
@@ -82,6 +82,9 @@ export function addPathFeatures(
 ): void {
   const path = pathname.slice(0, MAX_PATH_LENGTH);
   addPathShapeFeatures(features, path, search !== '', traits);
-  if (path !== '/') addPathTextFeatures(features, path);
+  if (path !== '/') {
+    addPathTextFeatures(features, path);
+    addKitFeatures(features, pathname);
+  }
   if (search !== '') addQueryFeatures(features, search, path !== '/');
 }

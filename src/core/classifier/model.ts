@@ -20,8 +20,8 @@ export const getBundledModel = createLazyValue((): Model => {
 
 export function computeLogit({ weights, scale }: Model, { indexes, values }: FeatureVector): number {
   let sum = 0;
-  for (let position = 0; position < indexes.length; position += 1) {
-    sum += (weights.charCodeAt(indexes[position]!) - WEIGHT_OFFSET) * values[position]!;
+  for (let featureIndex = 0; featureIndex < indexes.length; featureIndex += 1) {
+    sum += (weights.charCodeAt(indexes[featureIndex]!) - WEIGHT_OFFSET) * values[featureIndex]!;
   }
   return sum * scale;
 }
