@@ -8,6 +8,7 @@ import { servePreview } from './servePreview';
  * past the first-run slides unless `isOnboarded` is false. In the page, `window.previewDevice` drives the device.
  */
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   server: async ({}, provide) => {
     const server = await startTestServer();
     await provide(server);
