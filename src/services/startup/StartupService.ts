@@ -24,7 +24,8 @@ export class StartupService {
   async startApp(): Promise<void> {
     await this.startProcess();
     await this.participants.retention.purgeExpired();
-    await this.context.fileStore.deleteSharedFiles();
+    // A file that cannot be deleted must not keep the app closed. The next start or export tries again.
+    await this.context.fileStore.deleteSharedFiles().catch(() => undefined);
   }
 
   /** Resolves when the queued notifications and the follow-ups that can run now are handled. */
