@@ -10,8 +10,8 @@ import { createStyles, radius, spacing } from '../theme';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-/** Clears the raised Shield tab and a screen's footer. */
-const BOTTOM_OFFSET = 96;
+/** Clears the add button above the tab bar, and the two rows of a result's footer. */
+const BOTTOM_OFFSET = 144;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();

@@ -7,7 +7,7 @@ const IP_HOST_RULE_ID = 'ip-host';
 
 /**
  * Runs the static rules on a redirect's target. Click trackers and sign-in hand-offs are long, odd-looking
- * and carry URLs, so their weak signs would add up along an honest chain. A hop therefore contributes only
+ * and carry URLs, so their weak signs would add up along a legitimate chain. A hop therefore contributes only
  * its strong findings, and the destination its weaker ones only if they would flag it on their own.
  */
 export function evaluateRedirectTarget(url: ParsedUrl, isDestination: boolean): Finding[] {
@@ -36,7 +36,7 @@ function convertToRedirectFinding(finding: Finding, url: ParsedUrl, isDestinatio
 }
 
 function describeTarget({ ruleId, reason }: Finding): string {
-  if (ruleId === IP_HOST_RULE_ID) return 'a bare IP address.';
+  if (ruleId === IP_HOST_RULE_ID) return 'a number instead of a site name.';
   const predicate = /^This (?:link|address) (.+)/.exec(reason)?.[1];
   return predicate ? `an address that ${predicate}` : 'an address with signs of a scam.';
 }

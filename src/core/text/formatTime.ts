@@ -16,6 +16,11 @@ export function formatDay(time: number, now: number): string {
   return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "Today, 09:37" */
+export function formatDayAndTime(time: number, now: number): string {
+  return `${formatDay(time, now)}, ${formatClockTime(time)}`;
+}
+
 /** "Just now", "4 min ago", "2 h ago", then as `formatDay`. */
 export function formatRelativeTime(time: number, now: number): string {
   const minuteCount = differenceInMinutes(now, time);

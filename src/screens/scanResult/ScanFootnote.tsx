@@ -4,7 +4,7 @@ import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Scan } from '../../core/model/scan';
-import { formatClockTime, formatDay } from '../../core/text/formatTime';
+import { formatDayAndTime } from '../../core/text/formatTime';
 import { useNow } from '../../hooks/useNow';
 
 /** When the scan ran, and every host that it contacted. */
@@ -30,8 +30,7 @@ export function ScanFootnote({ scan }: { scan: Scan }): ReactElement | null {
         </Section>
       )}
       <AppText variant="caption" color="secondaryText" isCentered>
-        {scan.kind === 'static' ? 'Static scan' : 'Full scan'} · {formatDay(scan.startedAt, now)},{' '}
-        {formatClockTime(scan.startedAt)}
+        {scan.kind === 'static' ? 'Static scan' : 'Full scan'} · {formatDayAndTime(scan.startedAt, now)}
         {scan.kind === 'static' && ' · Nothing was contacted'}
       </AppText>
     </>

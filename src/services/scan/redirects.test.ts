@@ -109,7 +109,7 @@ describe('static rules on later hops', () => {
     expect(details.scan.verdict).toBe('suspicious');
     expect(findFinding(details, 'ip-host')).toMatchObject({
       category: 'redirect',
-      reason: 'This link ends at a bare IP address.',
+      reason: 'This link ends at a number instead of a site name.',
       evidence: { url: 'http://203.0.113.7/parcel' },
     });
   });

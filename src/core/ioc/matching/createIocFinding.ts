@@ -3,7 +3,7 @@ import type { Finding, IocMatch, IocMatchLocation } from '../../model/finding';
 const SUBJECTS: Record<IocMatchLocation, string> = {
   link: 'This link',
   embedded: 'A link hidden inside this one',
-  redirect: 'An address that this link redirects to',
+  redirect: 'An address behind this link',
   script: 'A script on this page',
   frame: 'A frame on this page',
   form: 'The address that this page sends a form to',

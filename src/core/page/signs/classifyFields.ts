@@ -24,7 +24,7 @@ function describeField({ type, name, id, autocomplete, placeholder }: FormField)
   return [type, name, id, autocomplete, placeholder].map((text) => text.slice(0, 100)).join('\n');
 }
 
-/** The most sensitive thing that `fields` ask for, or null. */
+/** The most sensitive kind of data that `fields` ask for, or null. */
 export function classifyFields(fields: FormField[]): RequestedData | null {
   const description = fields
     .filter((field) => field.type !== 'hidden')

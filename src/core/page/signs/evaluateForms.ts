@@ -22,7 +22,7 @@ const DATA_LABELS: Record<RequestedData, string> = {
 const PROVIDER_HOST_PATTERN =
   /(?:^|\.)(?:(?:auth0|okta|onelogin|pingone|b2clogin|ciamlogin|microsoftonline|amazoncognito|duosecurity|myshopify|shopify|stripe|paypal|adyen|braintreegateway|checkout|worldpay|cybersource|mollie|klarna|squareup|razorpay|payu|sagepay|recurly|chargebee)\.com|authorize\.net|redsys\.es)$/;
 
-/** Services that forward a form to anyone who signs up. No honest site sends them a password. */
+/** Services that forward a form to anyone who signs up. No legitimate site sends them a password. */
 const COLLECTOR_HOST_PATTERN =
   /(?:^|\.)(?:api\.telegram\.org|discord(?:app)?\.com|(?:docs|script)\.google\.com|formspree\.io|formsubmit\.co|getform\.io|submit-form\.com|web3forms\.com|formcarry\.com|webhook\.site|pipedream\.net)$/;
 

@@ -1,6 +1,6 @@
 import type { Finding } from '../../model/finding';
 
-/** Medium, because bot-protection and ad scripts on honest sites are obfuscated too. */
+/** Medium, because bot-protection and ad scripts on legitimate sites are obfuscated too. */
 export const OBFUSCATED_SCRIPT_FINDING: Finding = {
   category: 'script',
   ruleId: 'obfuscated-script',

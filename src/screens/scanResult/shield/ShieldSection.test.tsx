@@ -19,7 +19,7 @@ test('tapping an alert shows the source app and time', async () => {
   await openWarning(IP_LINK);
 
   expect(await screen.findByText('Found in Messages')).toBeOnTheScreen();
-  expect(screen.getByText(/^(Today|Yesterday) at \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^(Today|Yesterday), \d\d:\d\d$/)).toBeOnTheScreen();
 });
 
 test('a warning about a short link names both the short link and its destination', async () => {

@@ -10,7 +10,7 @@ import type { Scan, ScanDetails } from '../../../core/model/scan';
 import { getImmediateAdvice } from '../../../core/shield/advice';
 import { EXPANDED_LINK_RULE_ID } from '../../../core/shield/shortLinks';
 import { findTrustObstacle } from '../../../core/shield/trust';
-import { formatClockTime, formatDay } from '../../../core/text/formatTime';
+import { formatDayAndTime } from '../../../core/text/formatTime';
 import { parseUrl } from '../../../core/url/parseUrl';
 import { useAppLabel } from '../../../hooks/useAppLabel';
 import { useNow } from '../../../hooks/useNow';
@@ -63,7 +63,7 @@ export function ShieldSection({ result }: { result: ScanWithChildren }): ReactEl
 function SourceRow({ scan, findings }: { scan: Scan; findings: Finding[] }): ReactElement {
   const { sourceApp, startedAt } = scan;
   const appLabel = useAppLabel(sourceApp);
-  const time = `${formatDay(startedAt, useNow())} at ${formatClockTime(startedAt)}`;
+  const time = formatDayAndTime(startedAt, useNow());
   const shortLinkNote = findings.find(({ ruleId }) => ruleId === EXPANDED_LINK_RULE_ID)?.detail;
   return (
     <ListRow

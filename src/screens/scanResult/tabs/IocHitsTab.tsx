@@ -30,8 +30,8 @@ export function IocHitsTab({ details }: { details: ScanDetails }): ReactElement 
     return (
       <TabPlaceholder
         icon="list"
-        title="Not on your lists"
-        message="IOC lists (indicators of compromise) hold sites and links that you know are bad. This one matched none of yours."
+        title="No match found"
+        message="IOC lists (indicators of compromise) hold sites and links that you know are bad. This one matched none of yours when it was scanned."
       />
     );
   }
@@ -62,7 +62,7 @@ function IocHit({ finding, match }: { finding: Finding; match: IocMatch }): Reac
         icon="list"
         title={match.listName}
         subtitle="Your IOC list of known-bad links"
-        onPress={() => router.push(`/lists/${match.listId}`)}
+        onPress={() => router.navigate(`/lists/${match.listId}`)}
       />
     </RowCard>
   );

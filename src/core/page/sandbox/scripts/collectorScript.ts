@@ -54,15 +54,15 @@ export const COLLECTOR_SCRIPT = String.raw`
 
   function handleParsed() {
     isParsed = true;
-    collect();
+    collectObservations();
   }
 
-  function collect() {
+  function collectObservations() {
     readDocument(shadowRoots, pageUrl);
     flushEvents();
   }
 
-  function finish() {
+  function finishInspection() {
     readDocument(shadowRoots, pageUrl);
     reportEvent({ type: 'done' });
     flushEvents();
@@ -74,10 +74,10 @@ export const COLLECTOR_SCRIPT = String.raw`
     addListener(window, 'DOMContentLoaded', handleParsed, true);
     addListener(window, 'error', handleError);
     addListener(window, 'click', handleClick);
-    addListener(window, 'beforeunload', collect, true);
-    addListener(window, 'pagehide', finish, true);
+    addListener(window, 'beforeunload', collectObservations, true);
+    addListener(window, 'pagehide', finishInspection, true);
     // A redirect during parsing aborts the parser, which fires only this event.
-    addListener(document, 'readystatechange', collect, true);
+    addListener(document, 'readystatechange', collectObservations, true);
     addListener(document, 'load', handleScriptEnd, true);
     addListener(document, 'error', handleScriptEnd, true);
   }
@@ -119,10 +119,10 @@ export const COLLECTOR_SCRIPT = String.raw`
     return [...queryAll(document, EXECUTABLE_SCRIPT_SELECTOR)].every((script) => finishedScripts.has(script));
   }
 
-  function poll() {
-    collect();
-    if (hasSettled()) finish();
-    else startTimer(poll, TIMING.pollIntervalMs);
+  function pollUntilSettled() {
+    collectObservations();
+    if (hasSettled()) finishInspection();
+    else startTimer(pollUntilSettled, TIMING.pollIntervalMs);
   }
 
   function startCollector() {
@@ -137,6 +137,6 @@ export const COLLECTOR_SCRIPT = String.raw`
     attachToDocument();
     new MutationObserver(attachToDocument).observe(document, { childList: true });
     document.currentScript.remove();
-    startTimer(poll, TIMING.pollIntervalMs);
+    startTimer(pollUntilSettled, TIMING.pollIntervalMs);
   }
 `;
