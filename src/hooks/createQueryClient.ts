@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import { describeError } from '../services/UserFacingError';
 import { showToast } from '../store/toastStore';
 
@@ -12,6 +12,8 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
+  // With the default `setTimeout`, the second tap of a double tap can arrive before `isPending` disables its button.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     // Everything is local, so nothing pauses while the phone is offline and nothing gains from a retry.
     defaultOptions: {

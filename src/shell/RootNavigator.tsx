@@ -15,7 +15,7 @@ export function RootNavigator({ hasCompletedOnboarding }: { hasCompletedOnboardi
   useEffect(
     () =>
       alertPresenter.subscribeToTaps((scanId) => {
-        if (scanId) router.push(`/scan/${scanId}`);
+        if (scanId) router.navigate(`/scan/${scanId}`);
         else navigateToTab('/shield');
       }),
     [alertPresenter],

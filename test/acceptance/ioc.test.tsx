@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { respondWith, respondWithText } from '../server/responses';
 import { CHECK_7_FILE, importText, listEntryValues } from '../support/iocLists';
 import {
   navigateTo,
   openTab,
   press,
+  pressCancelButton,
   renderApp,
   scanFromHome,
   setUpDevice,
@@ -48,12 +49,6 @@ async function pickFile(name, content) {
   await openAddMenu('Import file');
 }
 
-/** A refresh reports progress in the microtasks after the press, which must run inside `act`. */
-async function pressAndSettle(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
 function listLists() {
   return getDevice().services.iocLists.listLists();
 }
@@ -91,7 +86,7 @@ test('check 8: a feed that returns 500 fails and keeps its old entries', async (
   await openFeedSources('old.test');
   getDevice().server.setRoute('/list', respondWith(500, {}));
 
-  await pressAndSettle(/^Refresh now/);
+  await press(/^Refresh now/);
 
   expect(await screen.findByText(/HTTP 500/)).toBeOnTheScreen();
   expect((await getDevice().services.feeds.listFeeds())[0].feed.lastStatus).toBe('failed');
@@ -304,7 +299,7 @@ describe('feeds', () => {
     await openAddMenu('Add feed');
 
     await typeInto('Feed address', 'feed.test/feeds/plain.txt');
-    await pressAndSettle('Add and fetch');
+    await press('Add and fetch');
 
     expect(await screen.findByText('3 entries · Plain (detected)')).toBeOnTheScreen();
   });
@@ -321,9 +316,9 @@ describe('feeds', () => {
   test('a stalled refresh can be stopped', async () => {
     await openFeedSources('old.test');
     getDevice().server.setRoute('/list', () => undefined);
-    await pressAndSettle(/^Refresh now/);
+    await press(/^Refresh now/);
 
-    await pressAndSettle('Stop refreshing Phishing');
+    await pressCancelButton('Stop refreshing Phishing');
 
     expect(await screen.findByText('Refreshed · Just now')).toBeOnTheScreen();
   });

@@ -1,6 +1,8 @@
-import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/CancelButton';
 import { PretapApp } from '../../src/shell/PretapApp';
 import { hideToast } from '../../src/store/toastStore';
 import { TestDevice } from './TestDevice';
@@ -25,11 +27,23 @@ export function setUpDevice() {
   return () => device;
 }
 
+/** State updates during `waitFor` need no act(), so the app's own timers and promises run as on a phone. */
+function waitForDuration(durationMs) {
+  return waitFor(() => sleep(durationMs));
+}
+
+/** The tab navigator sets state from two chained timers: the mocked animation's 16 ms, then its own 32 ms. */
+async function waitForTabTransition() {
+  await waitForDuration(20);
+  await waitForDuration(40);
+}
+
 /** Renders the real app, with real timers, past the first-run slides unless `isOnboarded` is false. */
 export async function renderApp(device, { isOnboarded = true } = {}) {
   if (isOnboarded) await device.services.settings.updateSettings({ hasCompletedOnboarding: true });
   render(<PretapApp services={device.services} />);
   await screen.findAllByRole('heading');
+  await waitForTabTransition();
 }
 
 export async function restartApp(device) {
@@ -43,17 +57,27 @@ export function resumeApp() {
   return act(async () => appStateListeners.forEach((listener) => listener('active')));
 }
 
-export function navigateTo(path) {
-  return act(async () => router.navigate(path));
+export async function navigateTo(path) {
+  act(() => router.navigate(path));
+  await waitForTabTransition();
 }
 
 /** Waits for an enabled control with this role and name, then presses it. */
 export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitForDuration(0);
 }
 
-export function openTab(name) {
-  return press(name, 'tab');
+/** Presses a `CancelButton`, once it no longer takes the press for part of a double tap. */
+export async function pressCancelButton(name) {
+  await screen.findByRole('button', { name });
+  await waitForDuration(DOUBLE_TAP_INTERVAL_MS + 1);
+  await press(name);
+}
+
+export async function openTab(name) {
+  await press(name, 'tab');
+  await waitForTabTransition();
 }
 
 export async function typeInto(label, text) {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { formatEntryCount } from '../../core/text/formatIocCounts';
@@ -33,7 +34,7 @@ export function FeedCard({ feedWithList, now, onEdit }: FeedCardProps): ReactEle
         tone={list.enabled ? 'primary' : 'neutral'}
         title={list.name}
         subtitle={describeFeed(feedWithList)}
-        onPress={() => router.push(`/lists/${list.id}`)}
+        onPress={() => router.navigate(`/lists/${list.id}`)}
       />
       <View style={styles.body}>
         <AppText variant="mono" color="secondaryText" numberOfLines={3} style={styles.url}>
@@ -53,7 +54,7 @@ export function FeedCard({ feedWithList, now, onEdit }: FeedCardProps): ReactEle
             onPress={onEdit}
           />
           {progress ? (
-            <Button
+            <CancelButton
               label="Stop"
               accessibilityLabel={`Stop refreshing ${list.name}`}
               variant="secondary"

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
@@ -54,7 +55,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
       return (
         <>
           <LabelledProgress label="Saving entries" fraction={fraction} />
-          <Button label="Cancel" variant="neutral" onPress={cancel} />
+          <CancelButton label="Cancel" onPress={cancel} />
         </>
       );
     }

@@ -40,7 +40,7 @@ export function IocListRow({ list, feed, now, onEdit }: IocListRowProps): ReactE
         </>
       }
       control={<Toggle label={`Use ${list.name}`} isOn={list.enabled} onChange={enabling.mutate} />}
-      onPress={() => router.push(`/lists/${list.id}`)}
+      onPress={() => router.navigate(`/lists/${list.id}`)}
       onLongPress={onEdit}
     />
   );

@@ -47,7 +47,7 @@ export function IocListsScreen(): ReactElement {
       description: 'Text, hosts, CSV or JSON',
       icon: SOURCE_STYLES.file.icon,
       onPress: () =>
-        filePick.mutate(undefined, { onSuccess: (isPicked) => isPicked && router.push('/lists/import') }),
+        filePick.mutate(undefined, { onSuccess: (isPicked) => isPicked && router.navigate('/lists/import') }),
     },
     {
       label: 'Add feed',
@@ -61,7 +61,9 @@ export function IocListsScreen(): ReactElement {
     <Screen
       title="IOC lists"
       subtitle="Known-bad links to watch for."
-      actions={<HeaderButton icon="logo-rss" label="Feed sources" onPress={() => router.push('/feeds')} />}
+      actions={
+        <HeaderButton icon="logo-rss" label="Feed sources" onPress={() => router.navigate('/feeds')} />
+      }
       banner={<OfflineBanner consequence="Your lists still work." />}
     >
       <View aria-hidden={isMenuOpen} style={styles.scrollArea}>
@@ -90,7 +92,9 @@ export function IocListsScreen(): ReactElement {
       </View>
       <AddMenu actions={addActions} isOpen={isMenuOpen} setIsOpen={setIsMenuOpen} />
       {sheet?.name === 'newList' && <NewListSheet onClose={closeSheet} />}
-      {sheet?.name === 'addFeed' && <FeedSheet onClose={closeSheet} onAdded={() => router.push('/feeds')} />}
+      {sheet?.name === 'addFeed' && (
+        <FeedSheet onClose={closeSheet} onAdded={() => router.navigate('/feeds')} />
+      )}
       {sheet?.name === 'listSettings' && (
         <ListSettingsSheet list={sheet.list} onClose={closeSheet} onDeleted={closeSheet} />
       )}

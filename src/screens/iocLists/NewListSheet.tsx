@@ -14,7 +14,7 @@ export function NewListSheet({ onClose }: { onClose(): void }): ReactElement {
     creation.mutate(values, {
       onSuccess(list) {
         onClose();
-        router.push(`/lists/${list.id}`);
+        router.navigate(`/lists/${list.id}`);
       },
     }),
   );

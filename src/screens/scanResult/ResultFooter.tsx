@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -101,7 +102,7 @@ function ScanButton({ scan, isLoading, onRunFullScan }: ScanButtonProps): ReactE
   const isUserFullScan = scan.kind === 'dynamic' && scan.trigger !== 'shield';
   if (isUserFullScan && scan.status === 'done') return null;
   if (isUserFullScan && scan.status === 'running') {
-    return <Button label="Cancel scan" variant="neutral" onPress={() => cancelScan(scan.id)} />;
+    return <CancelButton label="Cancel scan" onPress={() => cancelScan(scan.id)} />;
   }
   return (
     <Button

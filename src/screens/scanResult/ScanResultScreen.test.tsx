@@ -4,6 +4,7 @@ import {
   navigateTo,
   openTab,
   press,
+  pressCancelButton,
   renderApp,
   scanFromHome,
   setUpDevice,
@@ -105,7 +106,7 @@ describe('an unfinished scan', () => {
   test('can be cancelled', async () => {
     await openFullResult('slow.example/stalled', 'Checking…');
 
-    await press('Cancel scan');
+    await pressCancelButton('Cancel scan');
 
     expect(await screen.findByRole('heading', { name: 'Unknown' })).toBeOnTheScreen();
   });

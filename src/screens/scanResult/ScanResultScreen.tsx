@@ -64,6 +64,7 @@ function ScanResult({ result, url }: { result: ScanWithChildren; url: ParsedUrl 
   const repeatKind = isFromShield || !isOnline ? 'static' : scan.kind;
 
   function scanAgain(kind: ScanKind): void {
+    if (startScan.isPending) return;
     const parentScanId = kind === 'dynamic' && result.scan.kind === 'static' ? result.scan.id : null;
     startScan.mutate(
       { url, kind, trigger: 'manual', parentScanId },

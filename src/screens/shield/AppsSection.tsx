@@ -29,7 +29,7 @@ export function AppsSection(): ReactElement {
           icon="apps"
           title="All apps"
           subtitle={apps ? describeApps(apps) : 'Choose which ones are watched'}
-          onPress={() => router.push('/shield/apps')}
+          onPress={() => router.navigate('/shield/apps')}
         />
       </RowCard>
     </Section>

@@ -25,7 +25,7 @@ export function SetupSection({ overview }: { overview: ShieldOverview }): ReactE
           title="Notification access"
           subtitle="Your messages are never kept."
           isGranted={isAccessGranted}
-          onPress={isAccessGranted ? actions.openAccessSettings : () => router.push('/shield/setup')}
+          onPress={isAccessGranted ? actions.openAccessSettings : () => router.navigate('/shield/setup')}
         />
         <PermissionRow
           icon="notifications"

@@ -34,7 +34,7 @@ export function StatusCard({ overview, activity }: StatusCardProps): ReactElemen
 
   function setEnabled(enabled: boolean): void {
     // Setup explains what is read, kept and contacted before it asks for access.
-    if (enabled && !isAccessGranted) router.push('/shield/setup');
+    if (enabled && !isAccessGranted) router.navigate('/shield/setup');
     else actions.setEnabled(enabled);
   }
 

@@ -15,7 +15,7 @@ export function TrustedSitesSection(): ReactElement {
           icon="ribbon"
           title="Trusted sites"
           subtitle={hostCount > 0 ? `No warnings for ${formatCount(hostCount, 'site')}` : 'None yet'}
-          onPress={() => router.push('/shield/trusted')}
+          onPress={() => router.navigate('/shield/trusted')}
         />
       </RowCard>
     </Section>

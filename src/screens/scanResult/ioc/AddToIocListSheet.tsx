@@ -56,7 +56,7 @@ function AddToIocListForm({ url, onClose }: Omit<AddToIocListSheetProps, 'isVisi
       message: list.enabled
         ? `Added to “${list.name}”. New scans will flag it.`
         : `Added to “${list.name}”, which is off.`,
-      action: { label: 'View', onPress: () => router.push(`/lists/${list.id}`) },
+      action: { label: 'View', onPress: () => router.navigate(`/lists/${list.id}`) },
     });
     onClose();
   };
