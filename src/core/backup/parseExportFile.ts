@@ -1,10 +1,9 @@
 import { z } from 'zod/v3';
-import { ParseSlicer } from '../ioc/file/ParseSlicer';
+import { ProgressSlicer } from '../async/ProgressSlicer';
 import { parseIndicator } from '../ioc/parseIndicator';
 import { parseUrlValue } from '../ioc/values/parseUrlValue';
 import { isScanEvent } from '../model/history';
 import { formatNumber } from '../text/formatCount';
-import { ChunkedJsonParser } from './ChunkedJsonParser';
 import {
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
@@ -13,6 +12,7 @@ import {
   type ExportFile,
   type ExportSection,
 } from './backupFormat';
+import { ChunkedJsonParser } from './ChunkedJsonParser';
 import { interruptUnfinishedScan } from './interruptUnfinishedScan';
 import { entrySchema, eventSchema, feedSchema, listSchema, scanSchema, timeSchema } from './recordSchemas';
 
@@ -56,7 +56,7 @@ export async function parseExportFile(
   bytes: Uint8Array,
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ExportFile> {
-  const slicer = new ParseSlicer(signal, onProgress);
+  const slicer = new ProgressSlicer(signal, onProgress);
   const document = parseDocument(await readJsonObject(bytes, slicer));
   const sections = Object.keys(RECORD_LABELS) as ExportSection[];
   const totalCount = sections.reduce((sum, section) => sum + document[section].length, 0);
@@ -105,7 +105,7 @@ function normalizeEntry(entry: ExportedEntry): ExportedEntry | null {
 }
 
 /** Decodes chunk by chunk, because the whole text would take twice the file's size in memory. */
-async function readJsonObject(bytes: Uint8Array, slicer: ParseSlicer): Promise<Record<string, unknown>> {
+async function readJsonObject(bytes: Uint8Array, slicer: ProgressSlicer): Promise<Record<string, unknown>> {
   const head = new TextDecoder().decode(bytes.subarray(0, CHUNK_BYTE_COUNT));
   if (head.replaceAll('\0', '').includes(EXPORT_FORMAT_NAME) && head.includes('{\0')) {
     throw new ExportFileError('This export was saved as UTF-16 (“Unicode”). Save it as UTF-8 and try again.');
@@ -138,7 +138,7 @@ function parseDocument(json: Record<string, unknown>): z.output<typeof documentS
   return document;
 }
 
-async function checkReferences(file: ExportFile, slicer: ParseSlicer): Promise<void> {
+async function checkReferences(file: ExportFile, slicer: ProgressSlicer): Promise<void> {
   async function checkSection<Section extends ExportSection>(
     section: Section,
     isConsistent: (row: ExportFile[Section][number]) => boolean,

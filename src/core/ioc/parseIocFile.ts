@@ -1,7 +1,7 @@
+import { ProgressSlicer } from '../async/ProgressSlicer';
 import type { FeedFormat } from '../model/ioc';
 import { decodeIocFile } from './file/decodeIocFile';
 import { IocFileBuilder } from './file/IocFileBuilder';
-import { ParseSlicer } from './file/ParseSlicer';
 import { splitLines } from './file/splitLines';
 import { detectTable } from './formats/detectTable';
 import { findSingleColumnHeader } from './formats/findCsvHeader';
@@ -28,7 +28,7 @@ async function readText(
   text: string,
   { fileName = '', format }: ParseIocFileOptions,
   builder: IocFileBuilder,
-  slicer: ParseSlicer,
+  slicer: ProgressSlicer,
 ): Promise<FeedFormat> {
   const isJson = isJsonText(text, fileName);
   if (format !== undefined && isJson !== (format === 'json')) {
@@ -59,7 +59,7 @@ async function readText(
  * Rejects with an `IocFileError` if the file as a whole is unreadable or over a limit.
  */
 export async function parseIocFile(bytes: Uint8Array, options: ParseIocFileOptions): Promise<IocFile> {
-  const slicer = new ParseSlicer(options.signal, options.onProgress);
+  const slicer = new ProgressSlicer(options.signal, options.onProgress);
   slicer.throwIfAborted();
   const builder = new IocFileBuilder(options.maxEntryCount);
   const format = await readText(await decodeIocFile(bytes, slicer), options, builder, slicer);

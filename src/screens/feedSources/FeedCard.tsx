@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { CancelButton } from '../../components/CancelButton';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { useCancelRefresh, useRefreshFeed, useRefreshProgress } from '../../hooks/ioc/useFeeds';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { FeedWithList } from '../../services/feed/FeedService';

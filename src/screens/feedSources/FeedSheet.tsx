@@ -2,6 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormSheet, SheetActions } from '../../components/FormSheet';
+import { FormTextField } from '../../components/FormTextField';
 import { FEED_FORMATS } from '../../core/model/ioc';
 import { useAddFeed, useEditFeed, useRefreshFeed } from '../../hooks/ioc/useFeeds';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -9,9 +12,6 @@ import { feedSchema, type FeedInput } from '../../services/feed/feedInputs';
 import type { FeedWithList } from '../../services/feed/FeedService';
 import { ChoiceField } from '../iocCommon/ChoiceField';
 import { DeleteListDialog } from '../iocCommon/DeleteListDialog';
-import { ErrorNotice } from '../iocCommon/ErrorNotice';
-import { FormSheet, SheetActions } from '../iocCommon/FormSheet';
-import { FormTextField } from '../iocCommon/FormTextField';
 import { FORMAT_LABELS } from '../iocCommon/iocStyles';
 
 interface FeedSheetProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatByteCount } from '../../core/text/formatIocCounts';
+import { LabelledProgress } from '../../components/LabelledProgress';
+import { formatByteCount } from '../../core/text/formatByteCount';
 import type { RefreshProgress } from '../../services/feed/FeedRefresh';
-import { LabelledProgress } from '../iocCommon/LabelledProgress';
 
 /** Each phase fills its own part of one bar, so that the bar never moves back. */
 const PHASES = {

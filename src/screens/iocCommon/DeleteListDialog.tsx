@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import type { IocList } from '../../core/model/iocList';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { useDeleteList } from '../../hooks/ioc/useIocLists';
 import { showToast } from '../../store/toastStore';
-import { ErrorNotice } from './ErrorNotice';
 
 interface DeleteListDialogProps {
   list: IocList;

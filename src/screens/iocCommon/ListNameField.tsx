@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
+import { FormTextField } from '../../components/FormTextField';
 import type { TextField } from '../../components/TextField';
-import { FormTextField } from './FormTextField';
 
 interface ListNameFieldProps extends Partial<ComponentProps<typeof TextField>> {
   /** From `useListNameForm`. */

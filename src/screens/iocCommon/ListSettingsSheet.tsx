@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormSheet, SheetActions } from '../../components/FormSheet';
 import type { IocList } from '../../core/model/iocList';
 import { useRenameList } from '../../hooks/ioc/useIocLists';
 import { DeleteListDialog } from './DeleteListDialog';
-import { ErrorNotice } from './ErrorNotice';
-import { FormSheet, SheetActions } from './FormSheet';
 import { ListNameField } from './ListNameField';
 import { useListNameForm } from './useListNameForm';
 

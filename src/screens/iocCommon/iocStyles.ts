@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import { IOC_TYPES, type FeedFormat, type IocListSource, type IocType } from '../../core/model/ioc';
 import type { IocList } from '../../core/model/iocList';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 
 export const SOURCE_STYLES: Record<IocListSource, { label: string; icon: IconName }> = {
   manual: { label: 'Manual', icon: 'create' },

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { navigateBack } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { MAX_FILE_BYTE_COUNT, MAX_IMPORT_ENTRY_COUNT } from '../../core/ioc/limits';
-import { formatByteCount, formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatByteCount } from '../../core/text/formatByteCount';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { useImportPreview, usePickedFile } from '../../hooks/ioc/useIocImport';
 import type { PickedFile } from '../../services/ioc/IocImportService';
 import { describeError } from '../../services/UserFacingError';
-import { LabelledProgress } from '../iocCommon/LabelledProgress';
 import { ChooseFileButton } from './ChooseFileButton';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { listValues } from '../iocCommon/listValues';
 
 interface WarningNoticeProps {

@@ -10,7 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import type { IocList } from '../../core/model/iocList';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { useFeeds } from '../../hooks/ioc/useFeeds';
 import { usePickFile } from '../../hooks/ioc/useIocImport';
 import { useIocLists } from '../../hooks/ioc/useIocLists';

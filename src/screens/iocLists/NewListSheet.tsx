@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormSheet } from '../../components/FormSheet';
 import { useCreateList } from '../../hooks/ioc/useIocLists';
-import { ErrorNotice } from '../iocCommon/ErrorNotice';
-import { FormSheet } from '../iocCommon/FormSheet';
 import { ListNameField } from '../iocCommon/ListNameField';
 import { useListNameForm } from '../iocCommon/useListNameForm';
 

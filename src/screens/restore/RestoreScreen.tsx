@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { usePickRestore } from '../../hooks/settings/useBackup';
 import { describeError } from '../../services/UserFacingError';
-import { LabelledProgress } from '../iocCommon/LabelledProgress';
 import { RestorePreviewScreen } from './RestorePreviewScreen';
 
 export function RestoreScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useDeleteAllData } from '../../hooks/settings/useBackup';
-import { ErrorNotice } from '../iocCommon/ErrorNotice';
 
 export function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const deleteAllData = useDeleteAllData();

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useShareExport } from '../../hooks/settings/useBackup';
-import { ErrorNotice } from '../iocCommon/ErrorNotice';
-import { LabelledProgress } from '../iocCommon/LabelledProgress';
 
 /** Closing the sheet cancels an export in progress. */
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import {
   useCountExpiredEvents,
@@ -9,7 +10,6 @@ import {
   useSaveLimit,
   type LimitName,
 } from '../../hooks/settings/useLimitSettings';
-import { ErrorNotice } from '../iocCommon/ErrorNotice';
 import { formatHistoryItemCount, formatLimit, LIMIT_DEFINITIONS } from './limitDefinitions';
 import { LimitPicker } from './LimitPicker';
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { EXPORT_FORMAT_NAME, ExportFileError, MAX_EXPORT_BYTE_COUNT } from '../../core/backup/backupFormat';
 import { parseExportFile, type ProgressOptions } from '../../core/backup/parseExportFile';
-import { formatByteCount } from '../../core/text/formatIocCounts';
+import { formatByteCount } from '../../core/text/formatByteCount';
 import { deleteAllRows, vacuumDatabase } from '../../database/backupRestoreRepository';
 import type { PickedFile } from '../ioc/IocImportService';
 import type { ServiceContext } from '../ServiceContext';

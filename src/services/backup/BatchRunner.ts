@@ -1,11 +1,11 @@
+import { ProgressSlicer } from '../../core/async/ProgressSlicer';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
-import { ParseSlicer } from '../../core/ioc/file/ParseSlicer';
 
 export const SCAN_BATCH_SIZE = 200;
 export const ROW_BATCH_SIZE = 1000;
 
 /** Runs several batched loops as one task of `totalCount` items, with progress, pauses and cancellation. */
-export class BatchRunner extends ParseSlicer {
+export class BatchRunner extends ProgressSlicer {
   private completedCount = 0;
 
   constructor(

@@ -1,7 +1,7 @@
+import { ProgressSlicer } from '../../core/async/ProgressSlicer';
 import { EXPORT_FORMAT_NAME, EXPORT_FORMAT_VERSION } from '../../core/backup/backupFormat';
 import type { ProgressOptions } from '../../core/backup/parseExportFile';
-import { ParseSlicer } from '../../core/ioc/file/ParseSlicer';
-import { formatByteCount } from '../../core/text/formatIocCounts';
+import { formatByteCount } from '../../core/text/formatByteCount';
 import { getExportRanges, readExportPage, type RowRange } from '../../database/backupExportRepository';
 import type { Database } from '../../database/Database';
 import type { ServiceContext } from '../ServiceContext';
@@ -54,7 +54,7 @@ export async function writeExport(
   appendText: (text: string) => void,
   { maxByteCount, signal, onProgress }: ExportOptions,
 ): Promise<void> {
-  const slicer = new ParseSlicer(signal, onProgress);
+  const slicer = new ProgressSlicer(signal, onProgress);
   const rangesBySection = await database.read(getExportRanges);
   const totalCount = Object.values(rangesBySection)
     .flat()

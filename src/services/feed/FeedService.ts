@@ -15,7 +15,7 @@ import { insertIocList, updateIocList } from '../../database/iocListRepository';
 import { HttpClient } from '../http/HttpClient';
 import { describeErrorCode } from '../http/requestErrors';
 import { purgeRetiredEntries } from '../ioc/generations';
-import { parseInput } from '../ioc/iocInputs';
+import { parseInput } from '../parseInput';
 import type { ServiceContext } from '../ServiceContext';
 import { UserFacingError } from '../UserFacingError';
 import { feedSchema, type FeedInput } from './feedInputs';

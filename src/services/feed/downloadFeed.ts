@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTE_COUNT } from '../../core/ioc/limits';
 import type { FeedSource } from '../../core/model/iocList';
-import { formatByteCount } from '../../core/text/formatIocCounts';
+import { formatByteCount } from '../../core/text/formatByteCount';
 import { isPrivateHost } from '../../core/url/hosts';
 import type { ParsedUrl } from '../../core/url/ParsedUrl';
 import { parseUrl } from '../../core/url/parseUrl';

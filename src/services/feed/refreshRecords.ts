@@ -1,5 +1,5 @@
 import type { IocList } from '../../core/model/iocList';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import type { Session } from '../../database/Database';
 import { updateFeed, type FeedChanges, type FeedWithList } from '../../database/feedRepository';
 import { insertHistoryEvent } from '../../database/historyRepository';

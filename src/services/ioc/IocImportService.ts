@@ -3,13 +3,15 @@ import { IocFileError } from '../../core/ioc/IocFileError';
 import { MAX_FILE_BYTE_COUNT, MAX_IMPORT_ENTRY_COUNT } from '../../core/ioc/limits';
 import { parseIocFile } from '../../core/ioc/parseIocFile';
 import type { IocList } from '../../core/model/iocList';
-import { formatByteCount, formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatByteCount } from '../../core/text/formatByteCount';
+import { formatEntryCount } from '../../core/text/formatCount';
 import { insertHistoryEvent } from '../../database/historyRepository';
 import { insertIocList } from '../../database/iocListRepository';
+import { parseInput } from '../parseInput';
 import type { ServiceContext } from '../ServiceContext';
 import { UserFacingError } from '../UserFacingError';
 import { discardGeneration, stageEntries, type StagingOptions } from './generations';
-import { listNameSchema, parseInput } from './iocInputs';
+import { listNameSchema } from './iocInputs';
 import { assertRegexLimit, countRegexes } from './regexLimit';
 
 export interface PickedFile {

@@ -1,6 +1,6 @@
 import type { Indicator } from '../../core/model/ioc';
 import type { IocEntry, IocList } from '../../core/model/iocList';
-import { formatEntryCount } from '../../core/text/formatIocCounts';
+import { formatEntryCount } from '../../core/text/formatCount';
 import type { Session } from '../../database/Database';
 import { insertHistoryEvent } from '../../database/historyRepository';
 import {
@@ -17,10 +17,11 @@ import {
   listIocLists,
   updateIocList,
 } from '../../database/iocListRepository';
+import { parseInput } from '../parseInput';
 import type { ServiceContext } from '../ServiceContext';
 import { addListEntry, deleteListEntry, requireList, updateListEntry } from './entryEdits';
 import { purgeRetiredEntries } from './generations';
-import { iocEntrySchema, listNameSchema, parseInput, type IocEntryInput } from './iocInputs';
+import { iocEntrySchema, listNameSchema, type IocEntryInput } from './iocInputs';
 
 export type { IocEntryFilter, IocEntryPage };
 

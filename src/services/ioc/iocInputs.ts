@@ -3,7 +3,6 @@ import { MAX_NOTE_LENGTH } from '../../core/ioc/limits';
 import { parseIndicator } from '../../core/ioc/parseIndicator';
 import { IOC_TYPES } from '../../core/model/ioc';
 import type { IocEntry } from '../../core/model/iocList';
-import { UserFacingError } from '../UserFacingError';
 
 // Each input's rules are declared once here, for the forms and for the services.
 
@@ -39,14 +38,4 @@ export type IocEntryInput = z.input<typeof iocEntrySchema>;
 
 export function convertToEntryInput({ type, value, note }: IocEntry): IocEntryInput {
   return { type, value, note: note ?? '' };
-}
-
-/** Throws the first broken rule as a `UserFacingError`. */
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: z.input<Schema>,
-): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new UserFacingError(result.error.issues[0]?.message);
-  return result.data;
 }

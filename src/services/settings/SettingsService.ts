@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { APPEARANCES, SETTING_RANGES, type Settings } from '../../core/model/settings';
 import { getSettings, updateSettings } from '../../database/settingsRepository';
-import { parseInput } from '../ioc/iocInputs';
+import { parseInput } from '../parseInput';
 import type { ServiceContext } from '../ServiceContext';
 
 function createRangeSchema({ min, max }: { min: number; max: number }): z.ZodNumber {

@@ -1,5 +1,5 @@
+import type { ProgressSlicer } from '../../async/ProgressSlicer';
 import type { IocFileBuilder } from '../file/IocFileBuilder';
-import type { ParseSlicer } from '../file/ParseSlicer';
 import { parseCsvText, type Table } from './csvRows';
 import { MAX_COLUMN_COUNT } from './inferFieldLayout';
 import { RecordReader } from './RecordReader';
@@ -65,7 +65,7 @@ export async function readCsv(
   lines: string[],
   table: Table,
   builder: IocFileBuilder,
-  slicer: ParseSlicer,
+  slicer: ProgressSlicer,
 ): Promise<void> {
   const recordReader = new RecordReader(builder);
   for (let startIndex = table.startIndex; startIndex < lines.length;) {

@@ -1,5 +1,5 @@
+import type { ProgressSlicer } from '../../async/ProgressSlicer';
 import type { IocFileBuilder } from '../file/IocFileBuilder';
-import type { ParseSlicer } from '../file/ParseSlicer';
 import { IocFileError } from '../IocFileError';
 import { parseIndicator } from '../parseIndicator';
 import { type JsonRecord, JsonRecordFinder } from './findJsonRecords';
@@ -9,7 +9,7 @@ import { RecordReader } from './RecordReader';
 export async function readJson(
   documents: unknown[],
   builder: IocFileBuilder,
-  slicer: ParseSlicer,
+  slicer: ProgressSlicer,
 ): Promise<void> {
   // The records are collected first, because progress needs their count.
   const finder = new JsonRecordFinder();

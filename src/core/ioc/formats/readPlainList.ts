@@ -1,5 +1,5 @@
+import type { ProgressSlicer } from '../../async/ProgressSlicer';
 import type { IocFileBuilder } from '../file/IocFileBuilder';
-import type { ParseSlicer } from '../file/ParseSlicer';
 import { parseCanonicalIndicator, parseIndicator, parseLiteralIndicator } from '../parseIndicator';
 import type { IndicatorResult } from '../values/IndicatorResult';
 import { hasWebScheme } from '../values/parseUrlValue';
@@ -81,7 +81,7 @@ export async function readPlainList(
   lines: string[],
   startIndex: number,
   builder: IocFileBuilder,
-  slicer: ParseSlicer,
+  slicer: ProgressSlicer,
 ): Promise<void> {
   let isAdblockList = false;
   for (let index = startIndex; index < lines.length; index += 1) {

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { FormSheet } from '../../../components/FormSheet';
 import { Notice } from '../../../components/Notice';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { RadioRow } from '../../../components/RadioRow';
@@ -14,13 +16,11 @@ import { useCreateList, useIocLists } from '../../../hooks/ioc/useIocLists';
 import { useSystemActions } from '../../../hooks/useSystemActions';
 import { showToast } from '../../../store/toastStore';
 import { BroadEntryDialog } from '../../iocCommon/BroadEntryDialog';
-import { ErrorNotice } from '../../iocCommon/ErrorNotice';
-import { FormSheet } from '../../iocCommon/FormSheet';
-import { ListNameField } from '../../iocCommon/ListNameField';
 import { TYPE_STYLES } from '../../iocCommon/iocStyles';
+import { ListNameField } from '../../iocCommon/ListNameField';
 import { useListNameForm } from '../../iocCommon/useListNameForm';
-import { ListPicker } from './ListPicker';
 import { getDefaultChoice, listIndicatorChoices } from './listIndicatorChoices';
+import { ListPicker } from './ListPicker';
 
 interface AddToIocListSheetProps {
   url: ParsedUrl;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
 
 interface LabelledProgressProps {
   label: string;

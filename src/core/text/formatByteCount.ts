@@ -1,11 +1,5 @@
-import { formatCount } from './formatCount';
-
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * BYTES_PER_KB;
-
-export function formatEntryCount(entryCount: number): string {
-  return formatCount(entryCount, 'entry', 'entries');
-}
 
 /** "12 KB", "3.4 MB" or "50 MB". */
 export function formatByteCount(byteCount: number): string {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { describeError } from '../../services/UserFacingError';
+import { describeError } from '../services/UserFacingError';
+import { Notice } from './Notice';
 
 /** A failed save, shown inside its sheet or dialog, which would cover a toast. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { TextField } from '../../components/TextField';
+import { TextField } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
   control: Control<Values>;

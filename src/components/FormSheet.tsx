@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet, type BottomSheetProps } from '../../components/BottomSheet';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface FormSheetProps extends Omit<BottomSheetProps, 'isVisible'> {
   isDirty: boolean;

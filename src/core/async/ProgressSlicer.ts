@@ -1,7 +1,7 @@
-import { TimeSlicer } from '../../async/TimeSlicer';
+import { TimeSlicer } from './TimeSlicer';
 
-/** Between two time slices of a parse, reports progress and checks for cancellation. */
-export class ParseSlicer extends TimeSlicer {
+/** Between two time slices of a long task, reports progress and checks for cancellation. */
+export class ProgressSlicer extends TimeSlicer {
   constructor(
     private readonly signal: AbortSignal | undefined,
     private readonly onProgress: ((fraction: number) => void) | undefined,
@@ -9,7 +9,7 @@ export class ParseSlicer extends TimeSlicer {
     super();
   }
 
-  /** `fraction` is the share of the records that have been read. Rejects if `signal` has been aborted. */
+  /** `fraction` is the share of the work that is done. Rejects if `signal` has been aborted. */
   override async yieldNow(fraction?: number): Promise<void> {
     if (fraction !== undefined) this.onProgress?.(fraction);
     await super.yieldNow();
@@ -19,6 +19,6 @@ export class ParseSlicer extends TimeSlicer {
   /** React Native's AbortSignal has neither `throwIfAborted` nor `reason`. */
   throwIfAborted(): void {
     if (!this.signal?.aborted) return;
-    throw Object.assign(new Error('Parsing was aborted through `signal`.'), { name: 'AbortError' });
+    throw Object.assign(new Error('The task was aborted through `signal`.'), { name: 'AbortError' });
   }
 }
