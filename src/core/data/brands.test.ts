@@ -20,6 +20,8 @@ test.each([
   ['https://www.googleadservices.com/', 'Google'],
   ['https://opensource.withgoogle.com/', 'Google'],
   ['https://login.windows.net/', 'Microsoft'],
+  ['https://aadcdn.msftauth.net/', 'Microsoft'],
+  ['https://static-na.payments-amazon.com/', 'Amazon'],
   ['https://files.blob.core.windows.net/', undefined],
   ['https://paypal.co.nf/', undefined],
   ['https://amazon.top/', undefined],

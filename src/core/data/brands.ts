@@ -52,7 +52,8 @@ export function findBrandByDomain(domain: string): Brand | undefined {
   const brand = brandsByDomain.get(domain);
   if (brand) return brand;
   const label = getFirstLabel(domain);
-  return isCountrySuffix(domain.slice(label.length + 1)) ? brandsByCountrySiteLabel.get(label) : undefined;
+  const countrySiteBrand = brandsByCountrySiteLabel.get(label);
+  return countrySiteBrand && isCountrySuffix(domain.slice(label.length + 1)) ? countrySiteBrand : undefined;
 }
 
 /** The brand whose own site `url` is on. A page that a customer publishes there is not the brand's own. */

@@ -28,29 +28,38 @@ const getHostLists = createLazyValue((): Record<ListName, Set<string>> => {
   };
 });
 
+/** Looks at the exact hostname and its public suffix only. */
+function findExactHosting(url: ParsedUrl): Hosting | undefined {
+  const { hostingDomains, pageHosts, documentHosts, firstPartySuffixes } = getHostLists();
+  if (firstPartySuffixes.has(url.publicSuffix)) return undefined;
+  const hostname = removeWwwLabel(url.hostname);
+  if (pageHosts.has(hostname)) return { kind: 'pageHost', providerDomain: hostname };
+  if (documentHosts.has(hostname) || hostingDomains.has(hostname)) {
+    return { kind: 'documentHost', providerDomain: hostname };
+  }
+  if (!url.isPrivateSuffix || hasRestrictedSuffix(hostname)) return undefined;
+  return {
+    kind: hostname === url.publicSuffix ? 'pageHost' : 'customerSite',
+    providerDomain: url.publicSuffix,
+  };
+}
+
 /**
  * `hostingDomains` adds the providers that the private section of the Public Suffix List lacks.
  * `firstPartySuffixes` removes the entries of that section that hold only their owner's sites.
  */
 export function findHosting(url: ParsedUrl): Hosting | undefined {
-  const { hostingDomains, pageHosts, documentHosts, firstPartySuffixes } = getHostLists();
-  if (firstPartySuffixes.has(url.publicSuffix)) return undefined;
-  const hostname = removeWwwLabel(truncateHostname(url.hostname));
-  if (pageHosts.has(hostname)) return { kind: 'pageHost', providerDomain: hostname };
-  if (documentHosts.has(hostname) || hostingDomains.has(hostname)) {
-    return { kind: 'documentHost', providerDomain: hostname };
-  }
-  if (url.isPrivateSuffix && !hasRestrictedSuffix(hostname)) {
-    const kind = hostname === url.publicSuffix ? 'pageHost' : 'customerSite';
-    return { kind, providerDomain: url.publicSuffix };
-  }
-  const providerDomain = listParentDomains(hostname).find((domain) => hostingDomains.has(domain));
+  const { hostingDomains, firstPartySuffixes } = getHostLists();
+  const exactHosting = findExactHosting(url);
+  if (exactHosting || firstPartySuffixes.has(url.publicSuffix)) return exactHosting;
+  const parentDomains = listParentDomains(removeWwwLabel(truncateHostname(url.hostname)));
+  const providerDomain = parentDomains.find((domain) => hostingDomains.has(domain));
   return providerDomain ? { kind: 'customerSite', providerDomain } : undefined;
 }
 
 /** True if this exact hostname serves many unrelated people's pages, or is a hosting provider's suffix. */
 export function isSharedHost(url: ParsedUrl): boolean {
-  const hosting = findHosting(url);
+  const hosting = findExactHosting(url);
   return hosting !== undefined && hosting.kind !== 'customerSite';
 }
 
