@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -23,10 +24,12 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  // A tapped warning or a share can open another screen at any time, and a modal would stay on top of it.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { navigateTo, openTab, press, renderApp, setUpDevice } from '../../test/support/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  navigateTo,
+  openTab,
+  press,
+  renderApp,
+  scanFromHome,
+  setUpDevice,
+} from '../../test/support/renderApp';
 
 const getDevice = setUpDevice();
 
@@ -29,4 +36,15 @@ test('a double tap opens a screen once', async () => {
   await press('Back');
 
   expect(await screen.findByRole('heading', { name: 'IOC lists' })).toBeOnTheScreen();
+});
+
+test('a dialog does not cover the result of a link that is shared meanwhile', async () => {
+  await renderApp(getDevice());
+  await scanFromHome('paypa1-login.example/verify');
+  await press('Open anyway');
+
+  act(() => getDevice().standIns.sharedTextSource.shareText('https://example.com'));
+  await screen.findByRole('heading', { name: 'Safe' });
+
+  expect(screen.queryByText('Open a malicious link?', { includeHiddenElements: true })).toBeNull();
 });
