@@ -46,8 +46,10 @@ export function IocListsScreen(): ReactElement {
       label: 'Import file',
       description: 'Text, hosts, CSV or JSON',
       icon: SOURCE_STYLES.file.icon,
-      onPress: () =>
-        filePick.mutate(undefined, { onSuccess: (isPicked) => isPicked && router.navigate('/lists/import') }),
+      onPress() {
+        if (filePick.isPending) return;
+        filePick.mutate(undefined, { onSuccess: (isPicked) => isPicked && router.navigate('/lists/import') });
+      },
     },
     {
       label: 'Add feed',

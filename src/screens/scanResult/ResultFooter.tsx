@@ -43,9 +43,13 @@ export function ResultFooter({
 }: ResultFooterProps): ReactElement {
   const { verdict, details, leadingFinding } = summary;
   const copyLink = useCopyLink();
-  const { mutate: openLink } = useOpenLink();
+  const opening = useOpenLink();
   const [overlay, setOverlay] = useState<'iocSheet' | 'openDialog' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+
+  function openLink(): void {
+    if (!opening.isPending) opening.mutate(details.scan);
+  }
 
   return (
     <>
@@ -64,7 +68,7 @@ export function ResultFooter({
         <FooterAction
           icon="open-outline"
           label="Open anyway"
-          onPress={() => (verdict === 'safe' ? openLink(details.scan) : setOverlay('openDialog'))}
+          onPress={() => (verdict === 'safe' ? openLink() : setOverlay('openDialog'))}
         />
       </View>
       <AddToIocListSheet url={url} isVisible={overlay === 'iocSheet'} onClose={closeOverlay} />
@@ -81,7 +85,7 @@ export function ResultFooter({
           onCancel={closeOverlay}
           onConfirm={() => {
             closeOverlay();
-            openLink(details.scan);
+            openLink();
           }}
         />
       )}
