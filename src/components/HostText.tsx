@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { splitUrlForDisplay } from '../core/url/displayUrl';
 import type { ParsedUrl } from '../core/url/ParsedUrl';
 import { AppText } from './AppText';
@@ -22,7 +22,8 @@ export function HostText({ url }: { url: ParsedUrl }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', direction: 'ltr' },
+  // A host reads left to right in a right-to-left locale too.
+  row: { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row' },
   subdomain: { flexShrink: 1 },
   domain: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Where the texts would get less than this, the badge moves under them. */
+const MIN_TEXT_WIDTH = 160;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'onPress'> {
   title: ReactNode;
@@ -35,12 +38,13 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const rowStyle = [styles.row, control ? styles.rowBeforeControl : null];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {typeof title === 'string' ? <AppText variant="bodyStrong">{title}</AppText> : title}
           {typeof subtitle === 'string' ? (
             <AppText variant="caption" color="secondaryText">
@@ -90,5 +94,5 @@ const useStyles = createStyles((colors) => ({
     rowGap: spacing.xs,
   },
   // With `flexShrink`, Yoga would ignore the basis of this only flexible child, and the badge would never wrap.
-  texts: { flexGrow: 1, flexBasis: 160, maxWidth: '100%' },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 }));

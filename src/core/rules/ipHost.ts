@@ -11,8 +11,8 @@ export const ipHostRule: StaticRule = {
       title: 'Numbers instead of a name',
       detail: isPrivateAddress(url.hostname)
         ? `${url.hostname} is an address on a local network, such as your router’s. Open it only if you know the device.`
-        : `This link goes to the bare IP address ${url.hostname}. Real companies use a name.`,
-      reason: 'This link goes to a bare IP address.',
+        : `This link goes to ${url.hostname}, an IP address. Real companies use a site name.`,
+      reason: 'This link goes to a number instead of a site name.',
       minimumVerdict: 'suspicious',
     };
   },

@@ -21,7 +21,11 @@ export function FollowUpRow({
   const outcome =
     followUp.status === 'done' ? VERDICT_LABELS[followUp.verdict] : PENDING_LABELS[followUp.status];
   return (
-    <Touchable disabled={isDisabled} onPress={() => router.push(`/scan/${followUp.id}`)} style={styles.row}>
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => router.navigate(`/scan/${followUp.id}`)}
+      style={styles.row}
+    >
       <Icon name="return-down-forward" size={16} />
       <AppText variant="caption" color="secondaryText" style={styles.label}>
         Follow-up scan · {outcome}

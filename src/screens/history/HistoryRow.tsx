@@ -55,7 +55,7 @@ export function HistoryRow({
         .join(', ')}
       accessibilityActions={onDelete && [{ name: 'delete', label: 'Delete' }]}
       onAccessibilityAction={onDelete}
-      onPress={() => router.push(`/${url ? 'scan' : 'lists'}/${entry.refId}`)}
+      onPress={() => router.navigate(`/${url ? 'scan' : 'lists'}/${entry.refId}`)}
       disabled={isDisabled}
       title={
         url ? (

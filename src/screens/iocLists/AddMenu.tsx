@@ -1,10 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
-import { BackHandler, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Reveal } from '../../components/Reveal';
 import { Touchable } from '../../components/Touchable';
+import { useBackButton } from '../../hooks/useBackButton';
 import { createStyles, radius, spacing } from '../../theme';
 
 export interface AddAction {
@@ -30,21 +31,9 @@ export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.xl;
 export function AddMenu({ actions, isOpen, setIsOpen }: AddMenuProps): ReactElement {
   const styles = useStyles();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen) return;
-      const closeMenu = (): boolean => {
-        setIsOpen(false);
-        return true;
-      };
-      const subscription =
-        Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', closeMenu) : null;
-      return () => {
-        subscription?.remove();
-        closeMenu();
-      };
-    }, [isOpen, setIsOpen]),
-  );
+  useBackButton(isOpen, () => setIsOpen(false));
+  // The menu closes when the user leaves the screen.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), [setIsOpen]));
 
   return (
     <>

@@ -1,7 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import {
-  BackHandler,
   useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -9,6 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useBackButton } from '../../hooks/useBackButton';
 
 interface SlidePager {
   slideIndex: number;
@@ -45,16 +44,7 @@ export function useSlidePager(): SlidePager {
     ref.current?.scrollTo({ x: slideIndex * slideWidth, animated: false });
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (slideIndex === 0) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showSlide(slideIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [slideIndex, showSlide]),
-  );
+  useBackButton(slideIndex > 0, () => showSlide(slideIndex - 1));
 
   return {
     slideIndex,

@@ -6,7 +6,7 @@ import { Card, Divider } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { formatNumber } from '../../core/text/formatCount';
-import { formatClockTime, formatDay } from '../../core/text/formatTime';
+import { formatDayAndTime } from '../../core/text/formatTime';
 import { useNow } from '../../hooks/useNow';
 import type { MergeCounts, RestorePreview } from '../../services/backup/createRestorePreview';
 import { spacing } from '../../theme';
@@ -39,7 +39,7 @@ export function RestoreCounts({ preview: { file, counts }, hasNewItems }: Restor
             {hasNewItems ? 'Ready to restore' : 'Nothing new in this file'}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            Exported: {formatDay(file.exportedAt, now)}, {formatClockTime(file.exportedAt)}
+            Exported: {formatDayAndTime(file.exportedAt, now)}
           </AppText>
         </View>
       </View>

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -41,7 +42,7 @@ export function RestorePreviewScreen({
       return (
         <>
           <LabelledProgress label="Restoring" fraction={fraction} />
-          <Button label="Cancel" variant="neutral" onPress={cancel} />
+          <CancelButton label="Cancel" onPress={cancel} />
         </>
       );
     }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { EmptyState } from '../../components/EmptyState';
 import { LabelledProgress } from '../../components/LabelledProgress';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -13,11 +14,7 @@ export function RestoreScreen(): ReactElement {
 
   if (mutation.isPending) {
     return (
-      <ScrollScreen
-        title="Restore"
-        hasBackButton
-        footer={<Button label="Cancel" variant="neutral" onPress={cancel} />}
-      >
+      <ScrollScreen title="Restore" hasBackButton footer={<CancelButton label="Cancel" onPress={cancel} />}>
         <EmptyState
           icon="document-text"
           title="Checking the export"

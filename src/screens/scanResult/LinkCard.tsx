@@ -106,7 +106,7 @@ function TextAction({ label, onPress }: { label: string; onPress(): void }): Rea
 
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm },
-  link: { direction: 'ltr' },
+  link: { writingDirection: 'ltr' },
   deceptive: {
     color: colors.tones.malicious.text,
     backgroundColor: colors.tones.malicious.tint,

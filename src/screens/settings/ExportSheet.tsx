@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { CancelButton } from '../../components/CancelButton';
 import { RowCard } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { LabelledProgress } from '../../components/LabelledProgress';
@@ -32,7 +33,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
       {mutation.isPending ? (
         <>
           <LabelledProgress label="Preparing your file" fraction={fraction} />
-          <Button label="Cancel" variant="neutral" onPress={onClose} />
+          <CancelButton label="Cancel" onPress={onClose} />
         </>
       ) : (
         <Button

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LiveRegion } from '../../components/LiveRegion';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { DEFAULT_SETTINGS, SETTING_RANGES } from '../../core/model/settings';
 import type { LimitName } from '../../hooks/settings/useLimitSettings';
@@ -33,14 +34,14 @@ export function LimitPicker({ limitName, value, onChange }: LimitPickerProps): R
             onPress={() => onChange(value - 1)}
           />
         </View>
-        <View style={styles.value}>
-          <AppText variant="display" isCentered maxFontSizeMultiplier={1.5} aria-live="polite">
+        <LiveRegion style={styles.value}>
+          <AppText variant="display" isCentered maxFontSizeMultiplier={1.5}>
             {valueText}
           </AppText>
           <AppText variant="caption" color="secondaryText" isCentered>
             Default: {DEFAULT_SETTINGS[limitName]}
           </AppText>
-        </View>
+        </LiveRegion>
         <View style={styles.stepButton}>
           <IconButton
             icon="add"

@@ -108,7 +108,7 @@ function DataSection({ settings }: { settings: Settings }): ReactElement {
           icon="download"
           title="Restore"
           subtitle="Bring an export onto this phone"
-          onPress={() => router.push('/settings/restore')}
+          onPress={() => router.navigate('/settings/restore')}
         />
         <ListRow
           icon="trash"
@@ -137,19 +137,19 @@ function AboutSection(): ReactElement {
             icon="lock-closed"
             title="Privacy"
             subtitle="What is stored and contacted"
-            onPress={() => router.push('/settings/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <ListRow
             icon="speedometer"
             title="How scoring works"
             subtitle="From warning signs to a verdict"
-            onPress={() => router.push('/settings/scoring')}
+            onPress={() => router.navigate('/settings/scoring')}
           />
           <ListRow
             icon="heart"
             title="Credits"
             subtitle="Data, fonts and their licenses"
-            onPress={() => router.push('/settings/credits')}
+            onPress={() => router.navigate('/settings/credits')}
           />
         </RowCard>
       </Section>
