@@ -19,10 +19,12 @@ export interface WriteOptions {
   shouldNotify?: boolean;
 }
 
+// A checkpoint every 300 pages, in place of every 1,000, keeps each wait for the disk short during a bulk write.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA secure_delete = ON;
+  PRAGMA wal_autocheckpoint = 300;
 `;
 
 /**
