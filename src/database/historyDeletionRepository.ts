@@ -67,3 +67,11 @@ export async function restoreDeletedRows({ orm }: Session, rows: DeletedRows): P
   if (rows.jobs.length > 0) await orm.insert(shieldJobs).values(rows.jobs);
   if (rows.events.length > 0) await orm.insert(historyEvents).values(rows.events);
 }
+
+/** Empties whole tables, children first, which is many times faster than cascading from each scan. */
+export async function deleteAllHistory({ orm }: Session): Promise<void> {
+  await orm.delete(historyEvents);
+  await orm.delete(findings);
+  await orm.delete(redirectHops);
+  await orm.delete(scans);
+}

@@ -1,13 +1,12 @@
-import { yieldToEventLoop } from '../../core/async/yieldToEventLoop';
 import type { HistoryEntry, HistoryFilter } from '../../core/model/history';
 import { normalizeUrl } from '../../core/url/normalizeUrl';
 import {
+  deleteAllHistory,
   deleteHistoryEvent,
   restoreDeletedRows,
   type DeletedRows,
 } from '../../database/historyDeletionRepository';
 import { listHistoryEntries, type HistoryCursor } from '../../database/historyListRepository';
-import { deleteExpiredBatch } from '../../database/retentionRepository';
 import type { ScanService } from '../scan/ScanService';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -15,7 +14,6 @@ export type { DeletedRows, HistoryCursor };
 
 /** SQLite refuses a LIKE pattern over 50,000 bytes, and a longer prefix would narrow nothing further. */
 const MAX_SEARCH_LENGTH = 2000;
-const CLEAR_BATCH_SIZE = 500;
 
 export class HistoryService {
   constructor(
@@ -47,20 +45,13 @@ export class HistoryService {
     await this.scans.recoverInterruptedScans();
   }
 
-  /** Works in batches, so that the shield is not held up. What it stores meanwhile is deleted too. */
   async clearHistory(): Promise<void> {
     const { database, alertPresenter, fileStore } = this.context;
     // The cached copy of the last export holds the same history.
     await fileStore.deleteSharedFiles();
-    // Before the batches, so that a warning that arrives meanwhile stays displayed.
+    // Before the deletion, so that a warning that arrives meanwhile stays displayed.
     await alertPresenter.dismissAllAlerts();
-    while (
-      await database.write((session) =>
-        deleteExpiredBatch(session, Number.MAX_SAFE_INTEGER, CLEAR_BATCH_SIZE),
-      )
-    ) {
-      await yieldToEventLoop();
-    }
+    await database.write(deleteAllHistory);
     await database.checkpoint();
   }
 }
