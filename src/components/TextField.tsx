@@ -48,7 +48,12 @@ export function TextField({
         </AppText>
       )}
       <View
-        style={[styles.field, isFocused && styles.focusedField, errorMessage ? styles.invalidField : null]}
+        style={[
+          styles.field,
+          !trailing && styles.paddedField,
+          isFocused && styles.focusedField,
+          errorMessage ? styles.invalidField : null,
+        ]}
       >
         {icon && <Icon name={icon} />}
         <TextInput
@@ -98,6 +103,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
+  paddedField: { paddingRight: spacing.sm },
   focusedField: { borderColor: colors.tones.primary.text },
   invalidField: { borderColor: colors.tones.malicious.text },
   // The field's border shows focus, in place of the input's own outline.
