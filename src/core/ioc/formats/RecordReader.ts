@@ -1,5 +1,6 @@
 import type { IocFileBuilder } from '../file/IocFileBuilder';
 import { parseIndicator } from '../parseIndicator';
+import { convertRangeToCidr, IP_RANGE_PATTERN } from '../values/ipRanges';
 import { splitComment } from './comments';
 import {
   type DeclaredType,
@@ -20,6 +21,11 @@ function getFieldText(fields: unknown[], index: number | undefined): string {
   const field = index === undefined ? undefined : fields[index];
   if (typeof field === 'string') return field.trim();
   return typeof field === 'number' || typeof field === 'boolean' ? String(field) : '';
+}
+
+/** Some block lists give a range as its first and its last address, in neighbouring columns. */
+function widenToRange(text: string, nextText: string): string {
+  return (IP_RANGE_PATTERN.test(`${text}-${nextText}`) && convertRangeToCidr(text, nextText)) || text;
 }
 
 function findNote(fields: unknown[], layout: FieldLayout): string | null {
@@ -62,7 +68,7 @@ export class RecordReader {
       const text = getFieldText(fields, index);
       if (text === '') continue;
       hasValue = true;
-      this.addValue(text, fields, layout);
+      this.addValue(widenToRange(text, getFieldText(fields, index + 1)), fields, layout);
       if (!layout.readsEveryValue) break;
     }
     return hasValue;

@@ -2,6 +2,7 @@ import type { ProgressSlicer } from '../../async/ProgressSlicer';
 import type { IocFileBuilder } from '../file/IocFileBuilder';
 import { parseCanonicalIndicator, parseIndicator, parseLiteralIndicator } from '../parseIndicator';
 import type { IndicatorResult } from '../values/IndicatorResult';
+import { IP_RANGE_PATTERN } from '../values/ipRanges';
 import { hasWebScheme } from '../values/parseUrlValue';
 import { ADBLOCK_HEADER_PATTERN, isAdblockRule, parseAdblockRule } from './adblock';
 import { isCommentLine, splitComment } from './comments';
@@ -34,7 +35,7 @@ function parseUsualLine(line: string): IndicatorResult | null {
 /** Reads `a.test` and `a.test, b.test`. False unless every part has the shape of an indicator. */
 function addValues(line: string, note: string | null, builder: IocFileBuilder): boolean {
   const isOneWord = !WHITESPACE_PATTERN.test(line) && !hasTrailingSeparator(line);
-  const lineResult = isOneWord ? parseLiteralIndicator(line) : null;
+  const lineResult = isOneWord || IP_RANGE_PATTERN.test(line) ? parseLiteralIndicator(line) : null;
   if (lineResult) {
     builder.addResult(lineResult, line, note);
     return true;

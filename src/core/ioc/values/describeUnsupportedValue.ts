@@ -18,7 +18,6 @@ const UNSUPPORTED_SHAPES: [RegExp, string][] = [
   ],
   [/^(?:[a-z]:|%\w+%|HK[A-Z_]+|\\\\[\w.-]+)\\/i, FILE_NAME_REASON],
   [/^(?!h(?:tt|xx)ps?:)[a-z][a-z\d-]*:\/\//i, 'Only http and https links are checked.'],
-  [/^\d+(?:\.\d+){3} ?- ?\d+(?:\.\d+){3}$/, 'Write a range in CIDR form, like 198.51.100.0/24.'],
 ];
 
 export function hasFileExtension(name: string): boolean {

@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import type { IndicatorResult } from './IndicatorResult';
+import { convertRangeToCidr, IP_RANGE_PATTERN } from './ipRanges';
 
 const OCTET = '(?:25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
 export const CANONICAL_IPV4_SOURCE = `(?:${OCTET}\\.){3}${OCTET}`;
@@ -45,6 +46,13 @@ function parseIpv6(addressText: string, prefixLength = IPV6_BIT_COUNT): Indicato
   return acceptIp(`${network.toRFC5952String()}/${prefixLength}`);
 }
 
+function parseIpRange(text: string): IndicatorResult | null {
+  const [, firstAddress, lastAddress] = IP_RANGE_PATTERN.exec(text) ?? [];
+  if (!firstAddress || !lastAddress) return null;
+  const cidr = convertRangeToCidr(firstAddress, lastAddress);
+  return cidr ? parseIp(cidr) : { reason: 'Write this range in CIDR form, like 198.51.100.0/24.' };
+}
+
 /**
  * `198.51.100.7/24` gives `198.51.100.0/24`, and `[2001:DB8::0001]:443` gives `2001:db8::1`.
  * Null if `text` does not have the shape of an address or a range.
@@ -52,7 +60,7 @@ function parseIpv6(addressText: string, prefixLength = IPV6_BIT_COUNT): Indicato
 export function parseIp(text: string): IndicatorResult | null {
   const ipv4Match = IPV4_PATTERN.exec(text);
   const match = ipv4Match ?? IPV6_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) return parseIpRange(text);
   const addressText = match[1] ?? '';
   const prefixLength = match[2] === undefined ? undefined : Number(match[2]);
   return ipv4Match ? parseIpv4(addressText, prefixLength) : parseIpv6(addressText, prefixLength);
