@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import type { ReadableStream } from 'node:stream/web';
 import { createNodeFetch } from '../../test/server/createNodeFetch';
 import { FIXTURE_ADDRESS, isFixtureHost } from '../../test/server/fixtureHosts';
-import { listenOnLoopback, type LoopbackServer } from './listenOnLoopback';
+import { listenOnLoopback, type LoopbackServer } from '../../test/server/listenOnLoopback';
 import { UPSTREAM_HEAD_HEADER, type ProxyFetchRequest, type UpstreamHead } from './proxyProtocol';
 
 export interface ProxyOptions {

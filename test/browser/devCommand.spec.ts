@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, test } from '@playwright/test';
-import { listenOnLoopback } from '../../dev/server/listenOnLoopback';
+import { listenOnLoopback } from '../server/listenOnLoopback';
 
 const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
 

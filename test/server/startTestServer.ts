@@ -1,5 +1,5 @@
 import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnLoopback } from './listenOnLoopback';
 import { DEFAULT_ROUTES } from './routes';
 
 export type RouteHandler = (request: IncomingMessage, response: ServerResponse) => void;
@@ -20,7 +20,7 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export async function startTestServer(port: number = 0): Promise<TestServer> {
+export async function startTestServer(): Promise<TestServer> {
   const routes = new Map(Object.entries(DEFAULT_ROUTES));
   const requests: RecordedRequest[] = [];
 
@@ -33,15 +33,7 @@ export async function startTestServer(port: number = 0): Promise<TestServer> {
     if (handler) handler(request, response);
     else response.writeHead(404, { 'Content-Type': 'text/html' }).end('<title>Not found</title>');
   });
-  await new Promise<void>((resolve) => server.listen(port, '127.0.0.1', resolve));
+  const { port, close } = await listenOnLoopback(server);
 
-  return {
-    port: (server.address() as AddressInfo).port,
-    requests,
-    setRoute: (route, handler) => void routes.set(route, handler),
-    close() {
-      server.closeAllConnections();
-      return new Promise((resolve) => server.close(() => resolve()));
-    },
-  };
+  return { port, requests, setRoute: (route, handler) => void routes.set(route, handler), close };
 }

@@ -1,5 +1,5 @@
 /** The DNS limit. */
-const MAX_HOSTNAME_LENGTH = 253;
+export const MAX_HOSTNAME_LENGTH = 253;
 
 export function removeWwwLabel(hostname: string): string {
   return hostname.startsWith('www.') ? hostname.slice('www.'.length) : hostname;

@@ -1,3 +1,4 @@
+import { MAX_HOSTNAME_LENGTH } from '../data/hostnames';
 import type { ParsedUrl } from '../url/ParsedUrl';
 import { parseUrl } from '../url/parseUrl';
 import type { ResourceKind } from './PageObservations';
@@ -6,7 +7,6 @@ const MAX_RESOURCES_PER_KIND = 500;
 /** Keeps a page from filling a kind's allowance with one host's URLs to hide the others. */
 const MAX_RESOURCES_PER_HOST = 100;
 const MAX_URL_LENGTH = 1000;
-const MAX_HOSTNAME_LENGTH = 253;
 const AUTHORITY_PATTERN = /^\s*(?:https?:)?[/\\]{2,}([^/\\?#]*)/i;
 
 export interface Resource {

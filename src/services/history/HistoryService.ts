@@ -1,4 +1,5 @@
 import type { HistoryEntry, HistoryFilter } from '../../core/model/history';
+import { isAscii } from '../../core/url/characters';
 import { normalizeUrl } from '../../core/url/normalizeUrl';
 import {
   deleteAllHistory,
@@ -60,7 +61,6 @@ export class HistoryService {
 function listSearchSpellings(searchText: string): string[] {
   const text = searchText.trim().slice(0, MAX_SEARCH_LENGTH);
   if (text === '') return [];
-  const hasOnlyAscii = /^[\0-\x7f]*$/.test(text);
-  const url = hasOnlyAscii ? null : normalizeUrl(text.includes('://') ? text : `https://${text}`);
+  const url = isAscii(text) ? null : normalizeUrl(text.includes('://') ? text : `https://${text}`);
   return url ? [text, url.href.replace(/^https?:\/\/|\/$/g, '')] : [text];
 }

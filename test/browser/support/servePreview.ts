@@ -1,7 +1,7 @@
 import { createReadStream, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { extname, join, resolve } from 'node:path';
-import { listenOnLoopback } from '../../../dev/server/listenOnLoopback';
+import { listenOnLoopback } from '../../server/listenOnLoopback';
 
 export const PREVIEW_DIRECTORY = resolve(__dirname, '../../../dev/dist');
 

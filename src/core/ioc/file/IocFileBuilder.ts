@@ -1,5 +1,6 @@
 import type { FeedFormat, Indicator, IocType } from '../../model/ioc';
 import { formatNumber } from '../../text/formatCount';
+import { truncateText } from '../../text/truncateText';
 import { getIndicatorKey } from '../getIndicatorKey';
 import { getIndicatorWarning } from '../getIndicatorWarning';
 import type { IocFile, IocFileEntry, IocFileSkip } from '../IocFile';
@@ -10,12 +11,6 @@ import type { IndicatorResult } from '../values/IndicatorResult';
 /** How many skips are kept for the preview. All of them are counted. */
 export const MAX_REPORTED_COUNT = 200;
 const MAX_SKIP_TEXT_LENGTH = 200;
-
-function shortenText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  // The cut must not leave half of a surrogate pair, which SQLite cannot store.
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
 
 /** Collects what a format reader finds, and applies the rules that all formats share: duplicates and limits. */
 export class IocFileBuilder {
@@ -47,7 +42,7 @@ export class IocFileBuilder {
     if (this.skips.length === MAX_REPORTED_COUNT) return;
     this.skips.push({
       lineNumber: this.lineNumber,
-      text: shortenText(text.trim(), MAX_SKIP_TEXT_LENGTH),
+      text: truncateText(text.trim(), MAX_SKIP_TEXT_LENGTH),
       reason,
     });
   }
@@ -71,7 +66,7 @@ export class IocFileBuilder {
     if (type === 'regex' && keys.size > MAX_REGEX_COUNT) {
       throw new IocFileError(`This list is over the limit of ${MAX_REGEX_COUNT} regexes.`);
     }
-    this.entries.push({ type, value, note: note ? shortenText(note, MAX_NOTE_LENGTH) : null });
+    this.entries.push({ type, value, note: note ? truncateText(note, MAX_NOTE_LENGTH) : null });
     if (getIndicatorWarning(indicator) !== null) this.warnedValues.push(value);
   }
 }

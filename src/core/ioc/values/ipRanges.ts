@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 
 /** Captures the first and the last address of `203.0.113.0 - 203.0.113.255`. */
 export const IP_RANGE_PATTERN = /^(\d+\.\d+\.\d+\.\d+) ?[-–] ?(\d+\.\d+\.\d+\.\d+)$/;
-const IPV4_BIT_COUNT = 32;
+export const IPV4_BIT_COUNT = 32;
 
 function convertToNumber(address: string): number {
   return ipaddr.IPv4.parse(address).octets.reduce((sum, octet) => sum * 256 + octet, 0);

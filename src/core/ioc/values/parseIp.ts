@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import type { IndicatorResult } from './IndicatorResult';
-import { convertRangeToCidr, IP_RANGE_PATTERN } from './ipRanges';
+import { convertRangeToCidr, IP_RANGE_PATTERN, IPV4_BIT_COUNT } from './ipRanges';
 
 const OCTET = '(?:25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
 export const CANONICAL_IPV4_SOURCE = `(?:${OCTET}\\.){3}${OCTET}`;
@@ -9,7 +9,6 @@ const CANONICAL_IPV4_PATTERN = new RegExp(`^${CANONICAL_IPV4_SOURCE}$`);
 const IPV4_PATTERN = /^(\d{1,3}(?:\.\d{1,3}){3})(?::\d{1,5}|\/(\d{1,3}))?$/;
 const IPV6_PATTERN = /^\[?([\da-f]*:[\da-f]*:[\da-f:.]*)(?:\](?::\d{1,5})?)?(?:\/(\d{1,3}))?$/i;
 const ZERO_PADDED_IPV4_PATTERN = /^\d{3}(?:\.\d{3}){3}$/;
-const IPV4_BIT_COUNT = 32;
 const IPV6_BIT_COUNT = 128;
 const IPV4_MAPPED_PREFIX_LENGTH = IPV6_BIT_COUNT - IPV4_BIT_COUNT;
 

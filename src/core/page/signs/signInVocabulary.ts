@@ -1,6 +1,4 @@
-function createWordSet(text: string): Set<string> {
-  return new Set(text.trim().split(/\s+/));
-}
+import { createWordSet } from '../../text/createWordSet';
 
 /** Words of a page that asks you to sign in, pay or confirm. Lowercase and without accents. */
 export const ACTION_WORDS = createWordSet(`

@@ -1,10 +1,7 @@
 import { parse as parseHostname } from 'tldts';
+import { createWordSet } from '../../text/createWordSet';
 
 const RESERVED_TLD_PATTERN = /\.(?:example|internal|invalid|lan|local|localhost|test)$/i;
-
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.split(/\s+/));
-}
 
 /** TLDs that, in a message, more often end a file name. */
 export const FILE_EXTENSION_TLDS = createWordSet('cab java md mk mov properties ps pub py rs sh so tf zip');
